@@ -1,0 +1,9 @@
+export const M_PER_FT = 0.3048;
+export const M_PER_NM = 1852;
+export const MS_PER_KT = M_PER_NM / 3600;
+export const MS_PER_FPM = M_PER_FT / 60;
+export const KG_PER_LB = 0.45359237;
+export const W_PER_HP = 745.69987;
+export const RAD_PER_DEG = Math.PI / 180;
+export const GRAVITY_MS2 = 9.80665;
+export const N_PER_LBF = KG_PER_LB * GRAVITY_MS2;

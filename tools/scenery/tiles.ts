@@ -1,0 +1,40 @@
+import type { Bounds } from '../../src/services/airport/scenery/format';
+
+export interface TileLayout {
+  name: string;
+  bounds: Bounds;
+  /** The colour picture's width and height. The mask has half of each. */
+  sizePx: number;
+}
+
+const tile = (name: string, [minXM, maxXM]: number[], [minYM, maxYM]: number[]): TileLayout => ({
+  name,
+  bounds: { minXM, maxXM, minYM, maxYM },
+  sizePx: 2048,
+});
+
+// A pilot sees the ground at a grazing angle, so pixels are longer along the final than across it.
+export const CITY_TILE = tile('city', [-24_000, 24_000], [-15_000, 15_000]);
+export const REGION_TILE = tile('region', [-96_000, 120_000], [-96_000, 96_000]);
+
+/** Finest first. */
+export const TILES = [
+  tile('short-final', [-2700, 600], [-900, 900]),
+  tile('inner-final', [-7800, 6000], [-2700, 2700]),
+  tile('outer-final', [-18_600, -7800], [-3600, 3600]),
+  CITY_TILE,
+  REGION_TILE,
+];
+
+/** How far a point lies outside a rectangle. */
+export const distanceOutsideM = (bounds: Bounds, xM: number, yM: number): number =>
+  Math.sqrt(
+    Math.max(bounds.minXM - xM, 0, xM - bounds.maxXM) ** 2 +
+      Math.max(bounds.minYM - yM, 0, yM - bounds.maxYM) ** 2,
+  );
+
+const FLIGHT_PATH: Bounds = { minXM: -18_520, maxXM: 3000, minYM: 0, maxYM: 0 };
+
+/** From the 10 NM final and the runway: what lies nearest them gets the most detail. */
+export const distanceFromFinalM = (xM: number, yM: number): number =>
+  distanceOutsideM(FLIGHT_PATH, xM, yM);

@@ -1,0 +1,9 @@
+import { Text } from '../ui/Text';
+
+export function Disclaimer() {
+  return (
+    <Text variant="caption" tone="muted">
+      Results are engineering estimates, not certified data.
+    </Text>
+  );
+}

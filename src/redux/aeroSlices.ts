@@ -1,1 +1,4 @@
-export const aeroSlices = [] as const;
+import { airfoils } from './airfoils';
+import { wings } from './wings';
+
+export const aeroSlices = [airfoils, wings] as const;

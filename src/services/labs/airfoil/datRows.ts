@@ -1,0 +1,90 @@
+import { parseDecimal } from '../../../utils/text';
+import type { Point } from './outline';
+
+export const LEAST_POINTS = 10;
+export const TWO_SECTIONS = 'The file holds more than one section. Save each in its own file.';
+
+interface Line {
+  number: number;
+  text: string;
+  cells: string[];
+  point?: Point;
+}
+
+const DOS_END_OF_FILE = '\x1a';
+/** Multi-element files put this pair between their sections. */
+const ELEMENT_SEPARATOR = 999;
+const LONGEST_ROW = 200;
+const LONGEST_QUOTE = 40;
+
+function cellsOf(text: string): string[] {
+  const plain = text
+    .slice(0, LONGEST_ROW)
+    .replace(/−/g, '-')
+    .replace(/(\d)d([+-]?\d)/gi, '$1e$2')
+    // Fixed-width Fortran columns touch when the second is negative.
+    .replace(/(\.\d+)-(?=\d*\.)/g, '$1 -');
+  const cells = plain.split(/[\s;"|]+/).filter((cell) => /[^,]/.test(cell));
+  const decimalCommas = cells.length > 1 && cells.every((cell) => /^[^.,]*(,\d[^.,]*)?$/.test(cell));
+  return decimalCommas
+    ? cells.map((cell) => cell.replace(',', '.'))
+    : cells.flatMap((cell) => cell.split(',')).filter(Boolean);
+}
+
+function readLine(raw: string, index: number): Line {
+  const text = raw.split(/[#!]/, 1)[0].trim();
+  const cells = cellsOf(text);
+  const values = cells.map(parseDecimal);
+  // CAD programs write a third column of zeros.
+  const isPair = values.length === 2 || (values.length === 3 && values[2] === 0);
+  const point = isPair && values.every(Number.isFinite) ? { x: values[0], y: values[1] } : undefined;
+  return { number: index + 1, text, cells, point };
+}
+
+/** A row such as `1.0000 ......`, which is a missing coordinate and not a title or a note. */
+const isBrokenRow = ({ point, cells }: Line) =>
+  !point && cells.length === 2 && /^\d*\.\d+$/.test(cells[0]);
+
+const isCoordinateRow = (line: Line) => line.point !== undefined || isBrokenRow(line);
+
+function notNumbers({ number, text }: Line): Error {
+  const quote = text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text;
+  return new Error(`Line ${number} is not a pair of numbers: "${quote}".`);
+}
+
+/** True once the rows have come back to the trailing edge that they left. */
+function isClosed(points: Point[]): boolean {
+  if (points.length < LEAST_POINTS) return false;
+  const [first, second] = points;
+  return second.x < first.x && points[points.length - 1].x >= first.x;
+}
+
+/** The number pairs between a file's header and its footer. Text among them is refused. */
+export function readDatRows(fileText: string): { title?: string; points: Point[] } {
+  const lines = fileText
+    .split(DOS_END_OF_FILE, 1)[0]
+    .split(/\r\n?|\n/)
+    .flatMap((raw, index) => (/[^\s,;"]/.test(raw) ? readLine(raw, index) : []))
+    .filter(({ cells }) => cells.length > 0);
+  // A number pair with text straight after it belongs to the header.
+  const start = lines.findIndex(
+    (line, i) => isCoordinateRow(line) && (i > 0 || !lines[1] || isCoordinateRow(lines[1]) || line.text.includes('.')),
+  );
+  if (start < 0) throw new Error('The file has no coordinates: expected an x and a y on each line.');
+
+  const points: Point[] = [];
+  for (const [offset, line] of lines.slice(start).entries()) {
+    if (line.point?.x === ELEMENT_SEPARATOR && line.point.y === ELEMENT_SEPARATOR) {
+      throw new Error(TWO_SECTIONS);
+    }
+    if (line.point) {
+      points.push(line.point);
+      continue;
+    }
+    const rowsAfter = lines.slice(start + offset).filter(({ point }) => point).length;
+    if (isClosed(points) && rowsAfter >= LEAST_POINTS) throw new Error(TWO_SECTIONS);
+    if (!isClosed(points) && (rowsAfter > 0 || isBrokenRow(line))) throw notNumbers(line);
+    break;
+  }
+  return { title: start > 0 ? lines[0].text : undefined, points };
+}

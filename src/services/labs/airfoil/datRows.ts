@@ -25,7 +25,8 @@ function cellsOf(text: string): string[] {
     // Fixed-width Fortran columns touch when the second is negative.
     .replace(/(\.\d+)-(?=\d*\.)/g, '$1 -');
   const cells = plain.split(/[\s;"|]+/).filter((cell) => /[^,]/.test(cell));
-  const decimalCommas = cells.length > 1 && cells.every((cell) => /^[^.,]*(,\d[^.,]*)?$/.test(cell));
+  const decimalCommas =
+    cells.length > 1 && cells.every((cell) => /^[^.,]*(,\d[^.,]*)?$/.test(cell));
   return decimalCommas
     ? cells.map((cell) => cell.replace(',', '.'))
     : cells.flatMap((cell) => cell.split(',')).filter(Boolean);
@@ -37,7 +38,8 @@ function readLine(raw: string, index: number): Line {
   const values = cells.map(parseDecimal);
   // CAD programs write a third column of zeros.
   const isPair = values.length === 2 || (values.length === 3 && values[2] === 0);
-  const point = isPair && values.every(Number.isFinite) ? { x: values[0], y: values[1] } : undefined;
+  const point =
+    isPair && values.every(Number.isFinite) ? { x: values[0], y: values[1] } : undefined;
   return { number: index + 1, text, cells, point };
 }
 
@@ -68,9 +70,12 @@ export function readDatRows(fileText: string): { title?: string; points: Point[]
     .filter(({ cells }) => cells.length > 0);
   // A number pair with text straight after it belongs to the header.
   const start = lines.findIndex(
-    (line, i) => isCoordinateRow(line) && (i > 0 || !lines[1] || isCoordinateRow(lines[1]) || line.text.includes('.')),
+    (line, i) =>
+      isCoordinateRow(line) &&
+      (i > 0 || !lines[1] || isCoordinateRow(lines[1]) || line.text.includes('.')),
   );
-  if (start < 0) throw new Error('The file has no coordinates: expected an x and a y on each line.');
+  if (start < 0)
+    throw new Error('The file has no coordinates: expected an x and a y on each line.');
 
   const points: Point[] = [];
   for (const [offset, line] of lines.slice(start).entries()) {

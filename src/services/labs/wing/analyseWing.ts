@@ -13,7 +13,8 @@ export function analyseWing(planform: Planform, section: Section): WingResults {
   const clAlphaPerRad = liftOf(lattice, perRadOfAlpha);
   // Angles in radians are the root's, from its zero-lift line.
   const angleRadAt = (cl: number) => (cl - liftOf(lattice, ofTwist)) / clAlphaPerRad;
-  const loadingAt = (angleRad: number) => ofTwist.map((base, i) => base + perRadOfAlpha[i] * angleRad);
+  const loadingAt = (angleRad: number) =>
+    ofTwist.map((base, i) => base + perRadOfAlpha[i] * angleRad);
 
   const critical = strips
     .map(({ eta, chord }, i) => ({

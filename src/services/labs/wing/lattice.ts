@@ -82,7 +82,8 @@ export function solveLattice(planform: Planform): Lattice {
 const coefficientOf = ({ strips, area }: Lattice, perSpan: number[]) =>
   (4 / area) * strips.reduce((sum, { inner, outer }, i) => sum + perSpan[i] * (outer - inner), 0);
 
-export const liftOf = (lattice: Lattice, loading: Loading): number => coefficientOf(lattice, loading);
+export const liftOf = (lattice: Lattice, loading: Loading): number =>
+  coefficientOf(lattice, loading);
 
 /** From the downwash far behind the wing, in the Trefftz plane. */
 export function inducedDragOf(lattice: Lattice, loading: Loading): number {

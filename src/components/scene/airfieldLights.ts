@@ -1,0 +1,158 @@
+import {
+  asin,
+  atan,
+  attribute,
+  exp,
+  float,
+  max,
+  mix,
+  positionGeometry,
+  smoothstep,
+  step,
+  varying,
+  vec2,
+  vec3,
+  vec4,
+} from 'three/tsl';
+import type { InstancedBufferGeometry, Mesh } from 'three/webgpu';
+import { airfieldLights, PAPI_SPACING_M, type AirfieldLight } from '../../services/airport/lights';
+import {
+  BEAM,
+  FLASH_PERIOD_S,
+  LIGHT_COLORS,
+  PAPI_WHITE_GAIN,
+} from '../../services/airport/photometry';
+import { airfieldElevationM, RUNWAY_WIDTH_M } from '../../services/airport/runway';
+import { LIGHT_SYSTEMS, type LightSystem } from '../../services/weather/conditions';
+import { RAD_PER_DEG } from '../../utils/units';
+import type { Environment, Float, Vec3 } from './Environment';
+import { rayTo } from './extinction';
+import { appearance, createLightSprites, spriteCorner, type Lamps } from './lightSprites';
+import { createMesh, instancedQuads, LAYER, packed, toClip } from './materials';
+
+/** Closer together than this, the four PAPI units would merge on a phone. */
+const PAPI_LEAST_GAP_PT = 3;
+const PAPI_TRANSITION_RAD = (3 / 60) * RAD_PER_DEG;
+const NOT_USED = -1;
+
+/** [emphasis, halo]: see `Lamps`. */
+const LOOKS: Record<LightSystem, [number, number]> = {
+  approach: [0.8, 0.55],
+  flashers: [5, 1.6],
+  threshold: [0.9, 0.55],
+  edge: [1, 1],
+  centreline: [0.7, 0.45],
+  touchdownZone: [0.6, 0.35],
+  end: [1, 0.7],
+  papi: [1.6, 0.3],
+  taxiway: [1.3, 0.6],
+};
+
+const lightGeometry = (lights: AirfieldLight[]) =>
+  instancedQuads({
+    place: packed(lights, ({ xM, yM, heightM, candela }) => [
+      yM,
+      airfieldElevationM(xM) + heightM,
+      -xM,
+      candela,
+    ]),
+    tint: packed(lights, ({ color, system }) => [
+      ...LIGHT_COLORS[color],
+      LIGHT_SYSTEMS.indexOf(system),
+    ]),
+    beam: packed(lights, ({ aimDeg, elevationDeg, halfWidthDeg, halfHeightDeg }) =>
+      [aimDeg, elevationDeg, halfWidthDeg, halfHeightDeg].map((degrees) => degrees * RAD_PER_DEG),
+    ),
+    role: packed(lights, ({ allRound, flashDelayS = NOT_USED, transitionDeg = NOT_USED }) => [
+      allRound,
+      flashDelayS,
+      transitionDeg * RAD_PER_DEG,
+      0,
+    ]),
+    look: packed(lights, ({ system }) => [...LOOKS[system], 0, 0]),
+  });
+
+const [place, tint, beam, role, look] = ['place', 'tint', 'beam', 'role', 'look'].map((name) =>
+  attribute<'vec4'>(name, 'vec4'),
+);
+
+function beamShare(toEye: Vec3, elevationRad: Float): Float {
+  const offAxis = vec2(atan(toEye.x, toEye.z), elevationRad).sub(beam.xy).div(beam.zw);
+  const rimsSquared = offAxis.dot(offAxis);
+  const main = exp(rimsSquared.pow2().mul(-BEAM.falloff)).mul(BEAM.peak);
+  const spill = exp(rimsSquared.mul(-0.12)).mul(BEAM.spill);
+  return max(main.add(spill), role.x);
+}
+
+/** Lit if its flash fell anywhere in this frame, so none is missed at any frame rate. */
+function flashShare(env: Environment): Float {
+  const sinceFlashS = env.timeS.sub(role.y).div(FLASH_PERIOD_S).fract().mul(FLASH_PERIOD_S);
+  return mix(1, step(env.frameS, sinceFlashS).oneMinus(), step(0, role.y));
+}
+
+function airfieldLamps(env: Environment): Lamps {
+  const { direction, lengthM } = rayTo(env, place.xyz);
+  const toEye = direction.negate();
+  const elevationRad = asin(toEye.y);
+
+  const isPapi = step(0, role.z);
+  const aboveRad = elevationRad.sub(role.z);
+  const white = smoothstep(-PAPI_TRANSITION_RAD / 2, PAPI_TRANSITION_RAD / 2, aboveRad).mul(isPapi);
+  const gapPt = env.focalPt.mul(PAPI_SPACING_M).div(lengthM);
+  const spread = float(PAPI_LEAST_GAP_PT).div(gapPt).sub(1).max(0).mul(isPapi);
+  const outwardM = place.x.add(RUNWAY_WIDTH_M / 2).mul(spread);
+
+  return {
+    positionM: place.xyz.add(vec3(outwardM, 0, 0)),
+    candela: place.w
+      .mul(env.lightShares.element(tint.a.round().toInt()))
+      .mul(beamShare(toEye, elevationRad))
+      .mul(flashShare(env))
+      .mul(mix(1, PAPI_WHITE_GAIN, white)),
+    color: mix(tint.rgb, vec3(...LIGHT_COLORS.white), white),
+    emphasis: look.x,
+    halo: look.y,
+  };
+}
+
+/** Wet pavement draws each lamp out into a streak that runs toward the eye. */
+function createWetStreaks(env: Environment, geometry: InstancedBufferGeometry, lamps: Lamps): Mesh {
+  const { ray, peak } = appearance(env, lamps);
+  const footM = mix(lamps.positionM, vec3(env.eyeM.x, lamps.positionM.y, env.eyeM.z), 0.05);
+  const [lamp, foot] = [toClip(lamps.positionM), toClip(footM)];
+  const down = foot.xy.div(foot.w).sub(lamp.xy.div(lamp.w)).mul(env.viewPt).add(1e-6).normalize();
+
+  const strength = peak.mul(env.wetness).mul(0.075);
+  const shown = step(0.002, strength);
+  const lensPt = env.focalPt.mul(0.12).div(ray.lengthM);
+  const halfWidthPt = lensPt.add(1.7).mul(shown);
+  const lengthPt = lensPt.mul(38).add(5).min(70).mul(shown);
+  const { x: across, y: along } = positionGeometry;
+  const offsetPt = down
+    .mul(along.add(1).mul(0.5).mul(lengthPt))
+    .add(vec2(down.y.negate(), down.x).mul(across.mul(halfWidthPt)));
+
+  const corner = varying(positionGeometry.xy);
+  const profile = corner.x
+    .pow2()
+    .oneMinus()
+    .pow3()
+    .mul(corner.y.oneMinus().mul(0.5).pow2())
+    .mul(smoothstep(-1, -0.85, corner.y));
+  return createMesh(geometry, {
+    color: vec4(varying(lamps.color.mul(strength)).mul(profile.max(0)), 1),
+    vertex: spriteCorner(env, lamps.positionM, offsetPt, lengthPt),
+    layer: LAYER.lights,
+    blend: 'add',
+  });
+}
+
+export function createAirfieldLights(env: Environment): Mesh[] {
+  const lights = airfieldLights();
+  const overPavement = lights.filter(({ xM, system }) => xM > -50 && system !== 'papi');
+  const lamps = airfieldLamps(env);
+  return [
+    createLightSprites(env, lightGeometry(lights), lamps),
+    createWetStreaks(env, lightGeometry(overPavement), lamps),
+  ];
+}

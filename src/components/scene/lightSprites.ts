@@ -1,0 +1,133 @@
+import {
+  attribute,
+  exp,
+  float,
+  max,
+  mix,
+  positionGeometry,
+  smoothstep,
+  step,
+  varying,
+  vec2,
+  vec3,
+  vec4,
+} from 'three/tsl';
+import type { InstancedBufferGeometry, Mesh } from 'three/webgpu';
+import type { Environment, Float, Vec2, Vec3, Vec4 } from './Environment';
+import { opticalDepth, rayTo } from './extinction';
+import { createMesh, instancedQuads, LAYER, toClip } from './materials';
+
+/** One lamp for each instance of a geometry from `instancedQuads`. */
+export interface Lamps {
+  positionM: Vec3;
+  /** Toward the eye. */
+  candela: Float;
+  /** With its strongest channel at 1. */
+  color: Vec3;
+  /** The core's brightness on screen, as a multiple of a lamp's that is as easily seen. */
+  emphasis: Float;
+  /** How much of a halo it has. Lamps in a tight row share one between them. */
+  halo: Float;
+}
+
+const LENS_RADIUS_M = 0.06;
+const CORE_SIGMA_PT = 0.5;
+/** A Gaussian any narrower than this would flicker as it crossed pixels. */
+const STEADY_SIGMA_PX = 0.62;
+const MAX_HALO_PT = 56;
+
+/**
+ * Allard's law gives each lamp's light at the eye, as a multiple of the faintest that can be seen.
+ * A screen spans far less than the eye, so brightness and size both grow as a root of that.
+ */
+export function appearance(env: Environment, lamps: Lamps) {
+  const ray = rayTo(env, lamps.positionM);
+  const depth = opticalDepth(env, ray).total;
+  const lux = lamps.candela.mul(exp(depth.negate())).div(ray.lengthM.pow2());
+  const seen = lux.div(env.thresholdLux).max(1e-6);
+  const gate = smoothstep(0.55, 1.25, seen);
+  const justSeen = env.backgroundShare.mul(0.5).add(0.085);
+  const peak = justSeen.mul(seen.pow(0.46)).mul(lamps.emphasis).min(5).mul(gate);
+  return { ray, depth, seen, gate, justSeen, peak };
+}
+
+/**
+ * A sprite's corner, `offsetPt` from the lamp. The sprite stands as far toward the eye as keeps
+ * the ground under it from cutting it off; whatever is nearer than that still hides it.
+ */
+export function spriteCorner(
+  env: Environment,
+  positionM: Vec3,
+  offsetPt: Vec2,
+  reachPt: Float,
+): Vec4 {
+  const fromEyeM = positionM.sub(env.eyeM);
+  const dropM = fromEyeM.y.abs().max(1.5);
+  const groundAtRim = dropM.div(dropM.add(fromEyeM.length().mul(reachPt).div(env.focalPt)));
+  const clip = toClip(env.eyeM.add(fromEyeM.mul(groundAtRim.mul(0.9))));
+  return vec4(clip.xy.add(offsetPt.mul(2).div(env.viewPt).mul(clip.w)), clip.zw);
+}
+
+/** Point lights as a sharp core in a halo that grows with fog. An unseen light draws nothing. */
+export function createLightSprites(
+  env: Environment,
+  geometry: InstancedBufferGeometry,
+  lamps: Lamps,
+): Mesh {
+  const { ray, depth, seen, gate, justSeen, peak } = appearance(env, lamps);
+  const decades = seen
+    .log2()
+    .max(0)
+    .mul(Math.LOG10E * Math.LN2);
+
+  const lensPt = env.focalPt.mul(LENS_RADIUS_M).div(ray.lengthM);
+  const sigmaPt = vec2(decades.mul(0.055).add(CORE_SIGMA_PT), lensPt).length();
+  const steadySigmaPt = max(sigmaPt, float(STEADY_SIGMA_PX).div(env.pixelsPerPt));
+  const corePeak = peak.mul(sigmaPt.div(steadySigmaPt).pow2());
+
+  const fogginess = smoothstep(0.3, 4, depth);
+  const darkness = exp(env.backgroundShare.mul(-6));
+  const glarePt = decades.pow2().mul(0.55).add(lensPt.mul(4));
+  const fogPt = decades.add(0.8).mul(mix(13, 20, darkness));
+  const haloPt = mix(glarePt, fogPt, fogginess).mul(lamps.halo.sqrt()).min(MAX_HALO_PT);
+  const haloPeak = justSeen
+    .mul(seen.pow(0.25))
+    .mul(mix(0.05, 0.085, fogginess))
+    .mul(lamps.halo.mul(lamps.emphasis).mul(gate));
+
+  const radiusPt = max(haloPt, steadySigmaPt.mul(3.3)).mul(step(1e-4, gate));
+  const offsetPt = positionGeometry.xy.mul(radiusPt);
+
+  const corner = varying(positionGeometry.xy);
+  const shape = varying(vec3(corePeak, haloPeak, radiusPt.div(steadySigmaPt).pow2().mul(-0.5)));
+  const radiusSquared = corner.dot(corner);
+  const core = exp(radiusSquared.mul(shape.z)).mul(shape.x);
+  const halo = radiusSquared.mul(40).add(1).pow(-0.75).mul(shape.y);
+  const fadeToRim = radiusSquared.oneMinus().max(0).pow2();
+  return createMesh(geometry, {
+    color: vec4(varying(lamps.color).mul(core.add(halo).mul(fadeToRim)), 1),
+    vertex: spriteCorner(env, lamps.positionM, offsetPt, radiusPt),
+    layer: LAYER.lights,
+    blend: 'add',
+  });
+}
+
+/**
+ * Lamps that shine all round and come on at dusk. Each has four numbers in `places` (its scene
+ * position, then its candela) and four in `colors` (red, green, blue, then its share of a halo).
+ */
+export function createCityLights(
+  env: Environment,
+  places: Float32Array,
+  colors: Float32Array,
+): Mesh {
+  const place = attribute<'vec4'>('place', 'vec4');
+  const tint = attribute<'vec4'>('tint', 'vec4');
+  return createLightSprites(env, instancedQuads({ place: places, tint: colors }), {
+    positionM: place.xyz,
+    candela: place.w.mul(env.cityLights),
+    color: tint.rgb,
+    emphasis: float(1),
+    halo: tint.a,
+  });
+}

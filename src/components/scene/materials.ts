@@ -1,0 +1,62 @@
+import { cameraProjectionMatrix, cameraViewMatrix, vec4 } from 'three/tsl';
+import {
+  AdditiveBlending,
+  DoubleSide,
+  Float32BufferAttribute,
+  InstancedBufferAttribute,
+  InstancedBufferGeometry,
+  Mesh,
+  NodeMaterial,
+  type BufferGeometry,
+} from 'three/webgpu';
+import type { Vec3, Vec4 } from './Environment';
+
+/** The order of drawing. Whatever is not listed is opaque and comes first. */
+export const LAYER = { sky: 1, pavement: 2, lights: 3, rain: 4 };
+
+export const toClip = (positionM: Vec3): Vec4 =>
+  cameraProjectionMatrix.mul(cameraViewMatrix.mul(vec4(positionM, 1)));
+
+interface Drawing {
+  /** A share of the screen's white, with its coverage. */
+  color: Vec4;
+  /** The clip position, where the geometry's own is not used. */
+  vertex?: Vec4;
+  layer?: number;
+  blend?: 'over' | 'add';
+}
+
+/** A mesh that never moves, drawn by the given nodes alone. */
+export function createMesh(geometry: BufferGeometry, drawing: Drawing): Mesh {
+  const material = new NodeMaterial();
+  material.fragmentNode = drawing.color;
+  material.vertexNode = drawing.vertex ?? null;
+  if (drawing.layer) {
+    material.depthWrite = false;
+    material.side = DoubleSide;
+    material.forceSinglePass = true;
+  }
+  material.transparent = drawing.blend !== undefined;
+  if (drawing.blend === 'add') material.blending = AdditiveBlending;
+  const mesh = new Mesh(geometry, material);
+  mesh.renderOrder = drawing.layer ?? 0;
+  mesh.frustumCulled = false;
+  mesh.matrixAutoUpdate = false;
+  return mesh;
+}
+
+/** One square from -1 to 1 for each instance. Every attribute holds four numbers an instance. */
+export function instancedQuads(attributes: Record<string, Float32Array>): InstancedBufferGeometry {
+  const geometry = new InstancedBufferGeometry();
+  geometry.setIndex([0, 1, 2, 2, 1, 3]);
+  const corners = [-1, -1, 0, 1, -1, 0, -1, 1, 0, 1, 1, 0];
+  geometry.setAttribute('position', new Float32BufferAttribute(corners, 3));
+  for (const [name, values] of Object.entries(attributes)) {
+    geometry.setAttribute(name, new InstancedBufferAttribute(values, 4));
+    geometry.instanceCount = values.length / 4;
+  }
+  return geometry;
+}
+
+export const packed = <Item>(items: Item[], fourNumbers: (item: Item) => number[]): Float32Array =>
+  new Float32Array(items.flatMap(fourNumbers));

@@ -1,0 +1,67 @@
+import {
+  attribute,
+  mix,
+  positionGeometry,
+  renderGroup,
+  smoothstep,
+  step,
+  uniform,
+  varying,
+  vec2,
+  vec3,
+  vec4,
+} from 'three/tsl';
+import { Vector3, type Mesh } from 'three/webgpu';
+import { CONDITION_RANGES } from '../../services/weather/conditions';
+import { seededRandom } from '../../utils/random';
+import type { Environment } from './Environment';
+import { rayTo } from './extinction';
+import { landingLightLux } from './landingLight';
+import { createMesh, instancedQuads, LAYER, toClip } from './materials';
+
+const DROPS = 2400;
+/** The drops fill a cube ahead of the eye, and wrap around as it moves. */
+const CUBE_M = 24;
+const FALL_MS = 7;
+/** The eye smears a moving drop over about this long. */
+const PERSISTENCE_S = 0.03;
+
+export interface Rain {
+  mesh: Mesh;
+  /** The eye's velocity in the scene, which slants the streaks. */
+  eyeVelocityMs: Vector3;
+}
+
+export function createRain(env: Environment): Rain {
+  const eyeVelocityMs = uniform(new Vector3()).setGroup(renderGroup);
+  const random = seededRandom(3);
+  const geometry = instancedQuads({ drop: Float32Array.from({ length: 4 * DROPS }, random) });
+  const drop = attribute<'vec4'>('drop', 'vec4');
+
+  const centreM = env.eyeM.add(env.beamDirection.mul(CUBE_M / 2 + 3));
+  const fallenM = vec3(0, env.timeS.mul(FALL_MS), 0);
+  const inCube = drop.xyz.sub(centreM.add(fallenM).div(CUBE_M)).fract().sub(0.5);
+  const headM = centreM.add(inCube.mul(CUBE_M));
+  const tailM = headM.add(eyeVelocityMs.add(vec3(0, FALL_MS, 0)).mul(PERSISTENCE_S));
+
+  const [head, tail] = [toClip(headM), toClip(tailM)];
+  const along = tail.xy.div(tail.w).sub(head.xy.div(head.w)).mul(env.viewPt).add(1e-6).normalize();
+  const falling = step(drop.w, env.rain.div(CONDITION_RANGES.rain.max).sub(1e-4)).mul(
+    step(1, head.w),
+  );
+  const end = mix(head, tail, positionGeometry.y.mul(0.5).add(0.5));
+  const asidePt = vec2(along.y.negate(), along.x).mul(positionGeometry.x.mul(falling).mul(1.2));
+  const vertex = vec4(end.xy.add(asidePt.mul(2).div(env.viewPt).mul(end.w)), end.zw);
+
+  // A drop is a lens full of sky, and it sparkles in the landing light.
+  const ray = rayTo(env, headM);
+  const cdM2 = env.murkCdM2.mul(1.5).add(landingLightLux(env, ray).mul(0.004));
+  const nearness = smoothstep(4, CUBE_M, ray.lengthM).oneMinus().mul(0.4).add(0.08);
+  const paint = varying(vec4(cdM2.mul(env.exposurePerCdM2).min(1.2), nearness));
+  const fade = varying(positionGeometry.xy).pow2().oneMinus().max(0);
+  const color = vec4(paint.rgb, paint.a.mul(fade.x.pow2()).mul(fade.y));
+  return {
+    mesh: createMesh(geometry, { color, vertex, layer: LAYER.rain, blend: 'over' }),
+    eyeVelocityMs: eyeVelocityMs.value,
+  };
+}

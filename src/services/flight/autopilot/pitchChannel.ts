@@ -1,0 +1,110 @@
+import { clamp } from '../../../utils/math';
+import { GRAVITY_MS2, RAD_PER_DEG } from '../../../utils/units';
+import { moveToward } from '../controls';
+import { G } from './gains';
+import { CYCLE_S, wingForceN, type Plant } from './plant';
+
+const SERVO_TRAVEL_PER_S = 2.5;
+const TRIM_TRAVEL_PER_S = 0.08;
+const STALL_MARGIN = 0.88;
+
+/** Flies a vertical acceleration through pitch attitude, and keeps the aircraft in trim. */
+export class PitchChannel {
+  elevator = 0;
+  /** What the model of the aircraft misses: gusts, ground effect, ice and look-up tables. */
+  private alphaBiasRad = 0;
+  private elevatorBiasRad = 0;
+  private smoothForceN = 0;
+  private steadyElevatorRad = 0;
+
+  constructor(private readonly plant: Plant) {}
+
+  reset(): void {
+    const { aircraft, state, controls } = this.plant;
+    this.elevator = controls.elevator;
+    this.smoothForceN = wingForceN(this.plant);
+    const alphaRad = this.alphaForRad(state.normalG);
+    this.alphaBiasRad = state.onGround ? 0 : clamp(state.alphaRad - alphaRad, -0.1, 0.1);
+    this.steadyElevatorRad = controls.trim * aircraft.travelDeg.trim * RAD_PER_DEG;
+    this.elevatorBiasRad = this.steadyElevatorRad - this.elevatorForRad(this.alphaForRad(1));
+  }
+
+  accelerate(upMs2: number, leastPitchRad: number): void {
+    const { aircraft, state, derivatives } = this.plant;
+    this.smoothForceN += ((wingForceN(this.plant) - this.smoothForceN) * CYCLE_S) / G.speedLag;
+    const ms2PerRad = (this.smoothForceN * derivatives.liftAlpha) / aircraft.massKg;
+    const missRad = (upMs2 - state.climbAccelerationMs2) / ms2PerRad;
+    this.alphaBiasRad = clamp(this.alphaBiasRad + G.biasGain * missRad * CYCLE_S, -0.15, 0.15);
+
+    const bankCos = Math.max(Math.cos(state.rollRad), 0.5);
+    const alphaRad = this.alphaForRad((1 + upMs2 / GRAVITY_MS2) / bankCos);
+    const mostAlphaRad =
+      (STALL_MARGIN * derivatives.liftMax - derivatives.liftZero) / derivatives.liftAlpha;
+    const wantedAlphaRad = Math.min(
+      alphaRad + this.alphaBiasRad + G.accelGain * missRad,
+      mostAlphaRad,
+    );
+    const pathRad = state.climbMs / Math.max(state.tasMs, 5);
+    const pitchRad = clamp(pathRad + wantedAlphaRad * bankCos, leastPitchRad, 0.3);
+    this.holdPitch(pitchRad, alphaRad);
+    this.followWithTrim();
+  }
+
+  /** On the ground: lowers the nose wheel gently, then holds it there. */
+  lowerNose(pitchRad: number): void {
+    if (this.plant.state.noseWheelOnGround) this.moveServo(this.steadyElevatorRad - 0.01);
+    else this.holdPitch(pitchRad, pitchRad);
+  }
+
+  /** Moves what the servo holds steadily into the trim, leaving the surface where it is. */
+  handOver(): void {
+    const { aircraft, controls } = this.plant;
+    const { trim, elevator } = aircraft.travelDeg;
+    const steadyTrim = clamp(this.steadyElevatorRad / RAD_PER_DEG / trim, -1, 1);
+    controls.elevator -= ((steadyTrim - controls.trim) * trim) / elevator;
+    controls.trim = steadyTrim;
+  }
+
+  private holdPitch(pitchRad: number, alphaRad: number): void {
+    const { aircraft, state, derivatives } = this.plant;
+    const { chordM } = aircraft.wing;
+    const perCoefficient = (wingForceN(this.plant) * chordM) / aircraft.inertiaKgM2.pitch;
+    const authority = perCoefficient * derivatives.pitchElevator;
+    const ownDamping =
+      (-perCoefficient * derivatives.pitchPitchRate * chordM) / (2 * Math.max(state.tasMs, 5));
+    const turnRateRadS = state.yawRateRadS * Math.tan(clamp(state.rollRad, -1, 1));
+    const stiffnessRad = (G.pitchKp * clamp(pitchRad - state.pitchRad, -0.07, 0.07)) / authority;
+    const dampingRad =
+      (Math.max(G.pitchKd - ownDamping, 0) * (turnRateRadS - state.pitchRateRadS) +
+        ownDamping * turnRateRadS) /
+      authority;
+    if (Math.abs(this.elevator) < 1) this.elevatorBiasRad += G.pitchKi * stiffnessRad * CYCLE_S;
+    const balanceRad = this.elevatorForRad(alphaRad) + this.elevatorBiasRad;
+    this.steadyElevatorRad += (balanceRad - this.steadyElevatorRad) * CYCLE_S * 0.5;
+    this.moveServo(balanceRad + stiffnessRad + dampingRad);
+  }
+
+  private moveServo(totalRad: number): void {
+    const { aircraft, controls } = this.plant;
+    const { trim, elevator } = aircraft.travelDeg;
+    const wanted = clamp((totalRad / RAD_PER_DEG - controls.trim * trim) / elevator, -1, 1);
+    this.elevator = moveToward(this.elevator, wanted, SERVO_TRAVEL_PER_S * CYCLE_S);
+  }
+
+  private followWithTrim(): void {
+    const { aircraft, controls } = this.plant;
+    const wanted = this.steadyElevatorRad / RAD_PER_DEG / aircraft.travelDeg.trim;
+    controls.trim = moveToward(controls.trim, wanted, TRIM_TRAVEL_PER_S * CYCLE_S);
+  }
+
+  private alphaForRad(loadG: number): number {
+    const { aircraft, derivatives } = this.plant;
+    const lift = (loadG * aircraft.massKg * GRAVITY_MS2) / this.smoothForceN;
+    return (Math.min(lift, derivatives.liftMax) - derivatives.liftZero) / derivatives.liftAlpha;
+  }
+
+  private elevatorForRad(alphaRad: number): number {
+    const { pitchZero, pitchAlpha, pitchElevator } = this.plant.derivatives;
+    return -(pitchZero + pitchAlpha * alphaRad) / pitchElevator;
+  }
+}

@@ -1,1 +1,5 @@
-export const proRoutes = {};
+import { PaywallScreen } from '../screens/pro/PaywallScreen';
+
+export const proRoutes = {
+  Paywall: { screen: PaywallScreen, linking: 'pro' },
+};

@@ -1,0 +1,55 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { buyPro, restorePro } from '../../redux/entitlement';
+import { useAppSelector, useAppStore } from '../../redux/hooks';
+import type { Plan, PlanOffer } from '../../services/billing/billing';
+import { billing } from '../../services/platform/billing';
+import { messageOf } from '../../utils/errors';
+
+const NOTES = {
+  bought: undefined,
+  cancelled: undefined,
+  pending: 'Your purchase is pending. Pro unlocks as soon as the store confirms it.',
+  restored: 'Your purchase is restored.',
+  nothingToRestore: 'The store has no Pro purchase for this account.',
+};
+
+interface Request {
+  waiting?: boolean;
+  note?: string;
+  failure?: { message: string; retry(): void };
+}
+
+/** The store's plans, and how the last request to it stands. */
+export function usePaywall() {
+  const store = useAppStore();
+  const heldPlan = useAppSelector((state) => state.entitlement.plan);
+  const [offers, setOffers] = useState<PlanOffer[]>([]);
+  const [request, setRequest] = useState<Request>({});
+
+  const send = useCallback(async function send(call: () => Promise<string | undefined>) {
+    const waiting = { waiting: true };
+    // A later request owns the status line.
+    const settle = (outcome: Request) => setRequest((now) => (now === waiting ? outcome : now));
+    setRequest(waiting);
+    try {
+      settle({ note: await call() });
+    } catch (error) {
+      settle({ failure: { message: messageOf(error), retry: () => void send(call) } });
+    }
+  }, []);
+
+  useFocusEffect(
+    useCallback(() => {
+      void send(async () => void setOffers(await billing.getPlans()));
+      // eslint-disable-next-line react-hooks/exhaustive-deps -- holding a plan uses up its trial
+    }, [send, heldPlan]),
+  );
+
+  return {
+    ...request,
+    offers,
+    buy: (plan: Plan) => send(async () => NOTES[await buyPro(store, billing, plan)]),
+    restore: () => send(async () => NOTES[await restorePro(store, billing)]),
+  };
+}

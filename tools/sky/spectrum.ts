@@ -30,11 +30,7 @@ const PLANCK = spectrum(
   (nm) => nm ** -5 / Math.expm1(SECOND_RADIATION_CONSTANT_NM_K / (nm * SUN_TEMPERATURE_K)),
 );
 
-/** Linear sRGB, in lux or cd/m², of a spectrum given as a share of the sunlight above the air. */
-export function sunlitRgb(share: Spectrum): number[] {
-  const light = spectrum(
-    (_, i) => (share[i] * PLANCK[i] * SOLAR_ILLUMINANCE_LUX) / weigh(PLANCK, Y),
-  );
+function toRgb(light: Spectrum): number[] {
   const [x, y, z] = [X, Y, Z].map((observer) => weigh(light, observer));
   return [
     3.2406 * x - 1.5372 * y - 0.4986 * z,
@@ -42,3 +38,14 @@ export function sunlitRgb(share: Spectrum): number[] {
     0.0557 * x - 0.204 * y + 1.057 * z,
   ].map((channel) => Math.max(channel, y / 100));
 }
+
+const WHITE = toRgb(PLANCK);
+
+/**
+ * Linear sRGB, in lux or cd/m², of a spectrum given as a share of the sunlight above the air.
+ * That sunlight is white, as it is to an eye adapted to the day.
+ */
+export const sunlitRgb = (share: Spectrum): number[] =>
+  toRgb(spectrum((_, i) => share[i] * PLANCK[i])).map(
+    (channel, i) => (SOLAR_ILLUMINANCE_LUX * channel) / WHITE[i],
+  );

@@ -71,9 +71,9 @@ export class Environment {
       (180 - air.sunBearingDeg) * RAD_PER_DEG,
     );
     this.skyViewRow.value = light.daylight.row;
-    this.clearSunLux.value.set(...light.daylight.sunLux);
-    this.clearSkyLux.value.set(...light.daylight.skyLux);
-    this.cirrusLux.value.set(...light.daylight.cirrusLux);
+    this.clearSunLux.value.set(...light.daylight.sunLux).multiplyScalar(light.skyExposure);
+    this.clearSkyLux.value.set(...light.daylight.skyLux).multiplyScalar(light.skyExposure);
+    this.cirrusLux.value.set(...light.daylight.cirrusLux).multiplyScalar(light.skyExposure);
     this.sunOnFogLux.value.set(...light.sunOnFogLux);
     this.sunOnGroundLux.value.set(...light.sunOnGroundLux);
     this.diffuseLux.value.set(...light.diffuseLux);

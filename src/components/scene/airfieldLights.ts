@@ -34,18 +34,23 @@ import { createMesh, instancedQuads, LAYER, packed, toClip } from './materials';
 const PAPI_LEAST_GAP_PT = 3;
 const PAPI_TRANSITION_RAD = (3 / 60) * RAD_PER_DEG;
 const NOT_USED = -1;
+const ALONE_M = 1e6;
+/** Lamps nearer than this on screen run together. */
+const MERGE_PT = 1.5;
 
-/** [emphasis, halo]: see `Lamps`. */
-const LOOKS: Record<LightSystem, [number, number]> = {
-  approach: [0.8, 0.55],
-  flashers: [5, 1.6],
-  threshold: [0.9, 0.55],
-  edge: [1, 1],
-  centreline: [0.7, 0.45],
-  touchdownZone: [0.6, 0.35],
-  end: [1, 0.7],
-  papi: [1.6, 0.3],
-  taxiway: [1.3, 0.6],
+type Look = [emphasis: number, halo: number, gapAcrossM: number, gapAlongM: number];
+
+/** The gaps are to the nearest lamps of the same system. */
+const LOOKS: Record<LightSystem, Look> = {
+  approach: [0.85, 0.6, 1.07, 30],
+  flashers: [5, 1.6, ALONE_M, ALONE_M],
+  threshold: [0.9, 0.6, 2.5, ALONE_M],
+  edge: [1, 1, ALONE_M, 61],
+  centreline: [0.7, 0.5, ALONE_M, 15],
+  touchdownZone: [0.6, 0.4, 1.5, 30],
+  end: [1, 0.7, 6, ALONE_M],
+  papi: [1.7, 0.3, ALONE_M, ALONE_M],
+  taxiway: [0.8, 0.6, ALONE_M, 60],
 };
 
 const lightGeometry = (lights: AirfieldLight[]) =>
@@ -69,7 +74,7 @@ const lightGeometry = (lights: AirfieldLight[]) =>
       transitionDeg * RAD_PER_DEG,
       0,
     ]),
-    look: packed(lights, ({ system }) => [...LOOKS[system], 0, 0]),
+    look: packed(lights, ({ system }) => LOOKS[system]),
   });
 
 const [place, tint, beam, role, look] = ['place', 'tint', 'beam', 'role', 'look'].map((name) =>
@@ -98,9 +103,14 @@ function airfieldLamps(env: Environment): Lamps {
   const isPapi = step(0, role.z);
   const aboveRad = elevationRad.sub(role.z);
   const white = smoothstep(-PAPI_TRANSITION_RAD / 2, PAPI_TRANSITION_RAD / 2, aboveRad).mul(isPapi);
-  const gapPt = env.focalPt.mul(PAPI_SPACING_M).div(lengthM);
+  const ptPerM = env.focalPt.div(lengthM);
+  const gapPt = ptPerM.mul(PAPI_SPACING_M);
   const spread = float(PAPI_LEAST_GAP_PT).div(gapPt).sub(1).max(0).mul(isPapi);
   const outwardM = place.x.add(RUNWAY_WIDTH_M / 2).mul(spread);
+
+  // A row's spacing shrinks with the angle between the row and the line of sight.
+  const gapsPt = vec2(look.z, look.w.mul(toEye.xy.length())).mul(ptPerM);
+  const merged = vec2(MERGE_PT).div(gapsPt).clamp(vec2(1), vec2(5, 12));
 
   return {
     positionM: place.xyz.add(vec3(outwardM, 0, 0)),
@@ -112,6 +122,7 @@ function airfieldLamps(env: Environment): Lamps {
     color: mix(tint.rgb, vec3(...LIGHT_COLORS.white), white),
     emphasis: look.x,
     halo: look.y,
+    crowd: merged.x.mul(merged.y),
   };
 }
 

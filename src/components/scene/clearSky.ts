@@ -2,8 +2,8 @@ import { exp, luminance, normalize, sqrt, texture3D, vec3 } from 'three/tsl';
 import type { Environment, Float, Vec3 } from './Environment';
 import { SKY_VIEW_SIZE } from './skyView';
 
-const NIGHT_ZENITH_CD_M2 = vec3(0.0022, 0.003, 0.0062);
-const CITY_GLOW_CD_M2 = vec3(0.027, 0.019, 0.0135);
+const NIGHT_ZENITH_CD_M2 = vec3(0.0022, 0.0034, 0.0085);
+const CITY_GLOW_CD_M2 = vec3(0.034, 0.023, 0.016);
 
 /** The sky above the haze, on the bearing of `direction`, where `up` is the elevation's sine. */
 export function clearSkyCdM2(env: Environment, direction: Vec3, up: Float): Vec3 {
@@ -15,6 +15,6 @@ export function clearSkyCdM2(env: Environment, direction: Vec3, up: Float): Vec3
     env.skyViewRow,
   );
   const perLux = texture3D(env.skyView, cell.add(0.5).div(vec3(...SKY_VIEW_SIZE))).rgb;
-  const night = NIGHT_ZENITH_CD_M2.add(CITY_GLOW_CD_M2.mul(exp(up.mul(-11))));
+  const night = NIGHT_ZENITH_CD_M2.add(CITY_GLOW_CD_M2.mul(exp(up.mul(-19))));
   return perLux.mul(luminance(env.clearSkyLux)).add(night);
 }

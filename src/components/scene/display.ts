@@ -15,6 +15,9 @@ import type { Vec3 } from './Environment';
 
 /** Below this the picture is linear; above it, it rolls off toward white. */
 const KNEE = 0.55;
+/** A picture seen small and dim needs more contrast than the scene had, to look the same. */
+const CONTRAST = 1.15;
+const MID_GREY = 0.3;
 
 /** Scales the three channels together, so that a red light stays red however bright it is. */
 function toneMap(exposed: Vec3): Vec3 {
@@ -33,7 +36,8 @@ function toneMap(exposed: Vec3): Vec3 {
 
 /** The last pass: from high dynamic range to the screen, dithered so that fog shows no bands. */
 export function createDisplay(exposed: Texture): QuadMesh {
-  const encoded = sRGBTransferOETF(toneMap(texture(exposed).rgb.max(0))) as Vec3;
+  const contrasty = texture(exposed).rgb.max(0).div(MID_GREY).pow(vec3(CONTRAST)).mul(MID_GREY);
+  const encoded = sRGBTransferOETF(toneMap(contrasty)) as Vec3;
   const dither = interleavedGradientNoise(screenCoordinate).sub(0.5).div(255);
   const material = new NodeMaterial();
   material.fragmentNode = vec4(encoded.add(dither), 1);

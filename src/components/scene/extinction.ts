@@ -53,11 +53,17 @@ export function scatteredShare(cosine: Float, asymmetry: number): Float {
   return spread.pow(-1.5).mul((1 - asymmetry ** 2) / (4 * Math.PI));
 }
 
-function hazeCdM2(env: Environment, direction: Vec3): Vec3 {
-  const lowSky = clearSkyCdM2(env, direction, direction.y.max(0).mul(0.5).add(0.05));
-  // After sunset the haze lies in the earth's shadow, lit by the whole sky and not by the glow.
-  const sunlit = smoothstep(-0.04, 0.12, env.sunDirection.y);
-  const clear = mix(env.diffuseLux.div(Math.PI), lowSky, mix(0.16, 0.9, sunlit));
+function hazeCdM2(env: Environment, direction: Vec3, opacity: Float): Vec3 {
+  const lowSky = clearSkyCdM2(env, direction, direction.y.max(0).mul(0.8).add(0.02));
+  // Near haze is lit by the whole sky over dark land; far haze becomes the horizon's own light.
+  // After sunset it lies in the earth's shadow, and only what rises into the glow takes its colour.
+  const inShadow = opacity
+    .pow2()
+    .mul(0.3)
+    .add(smoothstep(-0.005, 0.05, direction.y).mul(0.65));
+  const inSun = mix(0.3, 1, opacity.add(smoothstep(0, 0.02, direction.y)).min(1));
+  const skyShare = mix(inShadow, inSun, smoothstep(-0.03, 0.15, env.sunDirection.y));
+  const clear = mix(env.diffuseLux.mul(0.5 / Math.PI), lowSky, skyShare);
   return mix(clear, env.murkCdM2.mul(direction.y.mul(0.35).add(1)), env.murk);
 }
 
@@ -91,7 +97,7 @@ export function throughAir(env: Environment, ray: Ray, sourceCdM2: Vec3): Vec3 {
 
   return sourceCdM2
     .mul(passed)
-    .add(hazeCdM2(env, ray.direction).mul(hazeShare))
+    .add(hazeCdM2(env, ray.direction, hazePassed.g.oneMinus()).mul(hazeShare))
     .add(fogCdM2(env, ray.direction).mul(fogShare))
     .add(landingLightGlowCdM2(env, ray, eyeAboveFog))
     .mul(env.exposurePerCdM2);

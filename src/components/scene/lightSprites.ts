@@ -28,6 +28,8 @@ export interface Lamps {
   emphasis: Float;
   /** How much of a halo it has. Lamps in a tight row share one between them. */
   halo: Float;
+  /** How many lamps like it fall on the same point of the screen. */
+  crowd: Float;
 }
 
 const LENS_RADIUS_M = 0.06;
@@ -44,11 +46,17 @@ export function appearance(env: Environment, lamps: Lamps) {
   const ray = rayTo(env, lamps.positionM);
   const depth = opticalDepth(env, ray).total;
   const lux = lamps.candela.mul(exp(depth.negate())).div(ray.lengthM.pow2());
-  const seen = lux.div(env.thresholdLux).max(1e-6);
-  const gate = smoothstep(0.55, 1.25, seen);
+  const fogginess = smoothstep(0.3, 4, depth);
+  // Lamps that merge are seen as one brighter lamp, and each draws its part. In fog the farther
+  // ones have faded, so they lend the nearest no range.
+  const seen = lux
+    .mul(mix(lamps.crowd, 1, fogginess))
+    .div(env.thresholdLux)
+    .max(1e-6);
+  const gate = smoothstep(0.55, 1.25, seen).div(lamps.crowd);
   const justSeen = env.backgroundShare.mul(0.5).add(0.085);
   const peak = justSeen.mul(seen.pow(0.46)).mul(lamps.emphasis).min(5).mul(gate);
-  return { ray, depth, seen, gate, justSeen, peak };
+  return { ray, fogginess, seen, gate, justSeen, peak };
 }
 
 /**
@@ -74,7 +82,7 @@ export function createLightSprites(
   geometry: InstancedBufferGeometry,
   lamps: Lamps,
 ): Mesh {
-  const { ray, depth, seen, gate, justSeen, peak } = appearance(env, lamps);
+  const { ray, fogginess, seen, gate, justSeen, peak } = appearance(env, lamps);
   const decades = seen
     .log2()
     .max(0)
@@ -85,14 +93,13 @@ export function createLightSprites(
   const steadySigmaPt = max(sigmaPt, float(STEADY_SIGMA_PX).div(env.pixelsPerPt));
   const corePeak = peak.mul(sigmaPt.div(steadySigmaPt).pow2());
 
-  const fogginess = smoothstep(0.3, 4, depth);
   const darkness = exp(env.backgroundShare.mul(-6));
   const glarePt = decades.pow2().mul(0.55).add(lensPt.mul(4));
   const fogPt = decades.add(0.8).mul(mix(13, 20, darkness));
   const haloPt = mix(glarePt, fogPt, fogginess).mul(lamps.halo.sqrt()).min(MAX_HALO_PT);
   const haloPeak = justSeen
     .mul(seen.pow(0.25))
-    .mul(mix(0.05, 0.085, fogginess))
+    .mul(mix(0.07, 0.13, fogginess))
     .mul(lamps.halo.mul(lamps.emphasis).mul(gate));
 
   const radiusPt = max(haloPt, steadySigmaPt.mul(3.3)).mul(step(1e-4, gate));
@@ -129,5 +136,6 @@ export function createCityLights(
     color: tint.rgb,
     emphasis: float(1),
     halo: tint.a,
+    crowd: float(1),
   });
 }

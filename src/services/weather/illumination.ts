@@ -22,6 +22,8 @@ export interface Illumination {
   backgroundCdM2: number;
   /** Turns luminance into a share of the screen's white. */
   exposurePerCdM2: number;
+  /** The eye adapts apart to a sunset and to the dark land under it, so the sky is dimmed by this. */
+  skyExposure: number;
 }
 
 /** What the city sends upward, which haze and cloud send back. */
@@ -39,7 +41,9 @@ const greyed = (rgb: Rgb, share: number): Rgb => mapRgb((i) => lerp(rgb[i], lumi
 
 // The eye adapts only in part, so dusk and night must stay darker on screen than day.
 const ADAPTATION_LOG10_CD_M2 = [-2, -1, 0, 1, 2, 3, 4];
-const EXPOSURE_LOG10 = [0.05, -0.1, -0.85, -1.6, -2.3, -3.1, -4];
+const EXPOSURE_LOG10 = [0, -0.15, -0.9, -1.68, -2.38, -3.08, -3.86];
+const SKY_EXPOSURE_SUN_DEG = [-13, -8, -4, 0, 6, 24];
+const SKY_EXPOSURE = [1, 0.36, 0.25, 0.22, 0.3, 0.85];
 
 export function illuminate(air: Air): Illumination {
   const daylight = daylightAt(air.sunElevationDeg);
@@ -76,6 +80,7 @@ export function illuminate(air: Air): Illumination {
     cityLights: 1 - smoothstep(Math.log(200), Math.log(600), Math.log(luminance(groundLux))),
     backgroundCdM2: lerp(GROUND_ALBEDO * whiteCdM2, luminance(fogCdM2), obscured),
     exposurePerCdM2: exposureFor(adaptationCdM2),
+    skyExposure: interpolate(SKY_EXPOSURE_SUN_DEG, SKY_EXPOSURE, air.sunElevationDeg),
   };
 }
 

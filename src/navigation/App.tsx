@@ -7,7 +7,7 @@ import { Provider } from 'react-redux';
 import { Notices } from '../components/ui/Notices';
 import { colors } from '../components/ui/theme';
 import { persist } from '../redux/persistence';
-import { startPro } from '../redux/proSlices';
+import { startPro } from '../redux/startPro';
 import { createStore, storedSlices, type AppStore } from '../redux/store';
 import { deviceStorage } from '../services/platform/storage';
 import { RootDrawer } from './RootDrawer';

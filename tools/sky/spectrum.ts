@@ -39,7 +39,8 @@ function toRgb(light: Spectrum): number[] {
   ].map((channel) => Math.max(channel, y / 100));
 }
 
-const WHITE = toRgb(PLANCK);
+/** A little greener than sunlight, since the eye sees no green where blue sky meets a low sun. */
+const WHITE = toRgb(PLANCK).map((channel, i) => channel * [0.995, 1.005, 0.965][i]);
 
 /**
  * Linear sRGB, in lux or cd/m², of a spectrum given as a share of the sunlight above the air.

@@ -8,12 +8,14 @@ import {
   type Mesh,
   type WebGPURenderer,
 } from 'three/webgpu';
+import { airfieldLights } from '../../services/airport/lights';
 import { FLASH_PERIOD_S } from '../../services/airport/photometry';
 import type { Outlook } from '../../services/weather/outlook';
 import { createAirfieldLights } from './airfieldLights';
 import { createDisplay } from './display';
 import { Environment } from './Environment';
 import { placeCamera, type EyePose } from './eyeCamera';
+import { createFixtures } from './fixtures';
 import { createGround, type Ground } from './ground/createGround';
 import { LANDING_LIGHT_DIP_RAD } from './landingLight';
 import { createPavement } from './pavement';
@@ -50,12 +52,14 @@ export class FlightScene {
     renderer.outputColorSpace = LinearSRGBColorSpace;
     this.camera.coordinateSystem = renderer.coordinateSystem;
     this.scene.matrixWorldAutoUpdate = false;
+    const lights = airfieldLights();
     this.rain = createRain(env);
     this.meshes = [
       ...ground.meshes,
+      createFixtures(env, lights),
       createSky(env),
       createPavement(env),
-      ...createAirfieldLights(env),
+      ...createAirfieldLights(env, lights),
       this.rain.mesh,
     ];
     this.scene.add(...this.meshes);

@@ -9,13 +9,14 @@ import {
   positionGeometry,
   smoothstep,
   step,
+  texture,
   varying,
   vec2,
   vec3,
   vec4,
 } from 'three/tsl';
 import type { InstancedBufferGeometry, Mesh } from 'three/webgpu';
-import { airfieldLights, PAPI_SPACING_M, type AirfieldLight } from '../../services/airport/lights';
+import { PAPI_SPACING_M, type AirfieldLight } from '../../services/airport/lights';
 import {
   BEAM,
   FLASH_PERIOD_S,
@@ -43,14 +44,14 @@ type Look = [emphasis: number, halo: number, gapAcrossM: number, gapAlongM: numb
 /** The gaps are to the nearest lamps of the same system. */
 const LOOKS: Record<LightSystem, Look> = {
   approach: [0.85, 0.6, 1.07, 30],
-  flashers: [5, 1.6, ALONE_M, ALONE_M],
+  flashers: [7, 2.6, ALONE_M, ALONE_M],
   threshold: [0.9, 0.6, 2.5, ALONE_M],
   edge: [1, 1, ALONE_M, 61],
   centreline: [0.7, 0.5, ALONE_M, 15],
   touchdownZone: [0.6, 0.4, 1.5, 30],
   end: [1, 0.7, 6, ALONE_M],
-  papi: [1.7, 0.3, ALONE_M, ALONE_M],
-  taxiway: [0.8, 0.6, ALONE_M, 60],
+  papi: [3.4, 0.25, ALONE_M, ALONE_M],
+  taxiway: [0.8, 0.6, ALONE_M, 120],
 };
 
 const lightGeometry = (lights: AirfieldLight[]) =>
@@ -133,23 +134,27 @@ function createWetStreaks(env: Environment, geometry: InstancedBufferGeometry, l
   const [lamp, foot] = [toClip(lamps.positionM), toClip(footM)];
   const down = foot.xy.div(foot.w).sub(lamp.xy.div(lamp.w)).mul(env.viewPt).add(1e-6).normalize();
 
-  const strength = peak.mul(env.wetness).mul(0.075);
+  const strength = peak.mul(env.wetness).mul(0.05);
   const shown = step(0.002, strength);
   const lensPt = env.focalPt.mul(0.12).div(ray.lengthM);
-  const halfWidthPt = lensPt.add(1.7).mul(shown);
-  const lengthPt = lensPt.mul(38).add(5).min(70).mul(shown);
+  const halfWidthPt = lensPt.mul(2.4).add(2.4).mul(shown);
+  const lengthPt = lensPt.mul(60).add(6).min(110).mul(shown);
   const { x: across, y: along } = positionGeometry;
   const offsetPt = down
     .mul(along.add(1).mul(0.5).mul(lengthPt))
     .add(vec2(down.y.negate(), down.x).mul(across.mul(halfWidthPt)));
 
   const corner = varying(positionGeometry.xy);
-  const profile = corner.x
-    .pow2()
-    .oneMinus()
-    .pow3()
-    .mul(corner.y.oneMinus().mul(0.5).pow2())
-    .mul(smoothstep(-1, -0.85, corner.y));
+  const reach = corner.y.add(1).mul(0.5).saturate();
+  // The surface's texture breaks the streak up, and it widens as it nears the eye.
+  const ripple = texture(
+    env.noise,
+    corner.mul(vec2(0.012, 0.16)).add(varying(place.xz.mul(0.037))),
+  ).r;
+  const aside = corner.x.div(reach.mul(0.5).add(0.5));
+  const profile = exp(aside.pow2().mul(-5))
+    .mul(smoothstep(0, 0.12, reach).mul(reach.oneMinus().pow2()))
+    .mul(ripple.mul(2).pow2());
   return createMesh(geometry, {
     color: vec4(varying(lamps.color.mul(strength)).mul(profile.max(0)), 1),
     vertex: spriteCorner(env, lamps.positionM, offsetPt, lengthPt),
@@ -158,8 +163,7 @@ function createWetStreaks(env: Environment, geometry: InstancedBufferGeometry, l
   });
 }
 
-export function createAirfieldLights(env: Environment): Mesh[] {
-  const lights = airfieldLights();
+export function createAirfieldLights(env: Environment, lights: AirfieldLight[]): Mesh[] {
   const overPavement = lights.filter(({ xM, system }) => xM > -50 && system !== 'papi');
   const lamps = airfieldLamps(env);
   return [

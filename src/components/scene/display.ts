@@ -30,7 +30,7 @@ function toneMap(exposed: Vec3): Vec3 {
   const hue = exposed.div(peak);
   // Pale colours burn out to white, as they do for the eye. Signal colours hardly do.
   const paleness = min(min(hue.r, hue.g), hue.b);
-  const burnt = exp(over.mul(paleness.mul(-0.22).sub(0.002))).oneMinus();
+  const burnt = exp(over.mul(paleness.mul(-0.22).sub(0.004))).oneMinus();
   return mix(hue, vec3(1), burnt).mul(shown);
 }
 

@@ -1,4 +1,4 @@
-import { exp, max, min, mix, smoothstep, texture, vec3 } from 'three/tsl';
+import { exp, max, min, mix, smoothstep, texture, vec2, vec3 } from 'three/tsl';
 import { THRESHOLD_ELEVATION_M } from '../../services/airport/runway';
 import { HAZE_TOP_M } from '../../services/weather/air';
 import { clearSkyCdM2 } from './clearSky';
@@ -62,7 +62,10 @@ function hazeCdM2(env: Environment, direction: Vec3, opacity: Float): Vec3 {
     .mul(0.3)
     .add(smoothstep(-0.005, 0.05, direction.y).mul(0.65));
   const inSun = mix(0.3, 1, opacity.add(smoothstep(0, 0.02, direction.y)).min(1));
-  const skyShare = mix(inShadow, inSun, smoothstep(-0.03, 0.15, env.sunDirection.y));
+  const twilight = smoothstep(-0.2, -0.12, env.sunDirection.y).sub(
+    smoothstep(-0.03, 0.15, env.sunDirection.y),
+  );
+  const skyShare = mix(inSun, inShadow, twilight);
   const clear = mix(env.diffuseLux.mul(0.5 / Math.PI), lowSky, skyShare);
   return mix(clear, env.murkCdM2.mul(direction.y.mul(0.35).add(1)), env.murk);
 }
@@ -74,9 +77,15 @@ function fogCdM2(env: Environment, direction: Vec3): Vec3 {
   const topM = env.eyeM.xz.add(direction.xz.mul(toTopM));
   const billow = texture(env.noise, topM.div(2600)).r.sub(0.5);
   const relief = smoothstep(0, 60, aboveM).mul(exp(toTopM.mul(env.hazePerM.add(1e-4)).negate()));
-  const even = env.fogCdM2.mul(direction.y.mul(0.35).add(1));
+  // From inside, faint wisps drift past.
+  const aheadM = env.eyeM.add(direction.mul(160));
+  const wisp = texture(
+    env.noise,
+    vec2(aheadM.x, aheadM.y.mul(2.5)).add(aheadM.z.mul(0.2)).div(1500),
+  ).r.sub(0.5);
+  const even = env.fogCdM2.mul(direction.y.mul(0.35).add(wisp.mul(0.09)).add(1));
   const sunlit = env.sunOnFogLux.mul(scatteredShare(direction.dot(env.sunDirection), 0.55));
-  return even.add(sunlit.mul(0.22)).mul(billow.mul(relief).mul(0.45).add(1));
+  return even.add(sunlit.mul(0.15)).mul(billow.mul(relief).mul(0.7).add(1));
 }
 
 /** What the eye gets from something at the end of a ray, as a share of the screen's white. */

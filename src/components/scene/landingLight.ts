@@ -6,12 +6,12 @@ import type { Ray } from './extinction';
 /** Below the nose, so that it lights the aiming point on approach and the runway in the flare. */
 export const LANDING_LIGHT_DIP_RAD = 4.5 * RAD_PER_DEG;
 
-const CANDELA = 120_000;
-const HALF_WIDTH_RAD = 7.5 * RAD_PER_DEG;
+const CANDELA = 170_000;
+const HALF_WIDTH_RAD = 9 * RAD_PER_DEG;
 const COLOR = vec3(1.12, 0.98, 0.8);
 /** The lamps are on the wings, so their beams cross the line of sight only from here on. */
 const BEAM_ENTRY_M = 25;
-const BACKSCATTER_PER_SR = 0.0022;
+const BACKSCATTER_PER_SR = 0.0012;
 
 function candelaToward(env: Environment, direction: Vec3): Vec3 {
   const offAxisSquared = direction

@@ -32,10 +32,10 @@ export interface Lamps {
   crowd: Float;
 }
 
-const LENS_RADIUS_M = 0.06;
-const CORE_SIGMA_PT = 0.5;
+const LENS_RADIUS_M = 0.045;
+const CORE_SIGMA_PT = 0.34;
 /** A Gaussian any narrower than this would flicker as it crossed pixels. */
-const STEADY_SIGMA_PX = 0.62;
+const STEADY_SIGMA_PX = 0.6;
 const MAX_HALO_PT = 56;
 
 /**
@@ -53,9 +53,13 @@ export function appearance(env: Environment, lamps: Lamps) {
     .mul(mix(lamps.crowd, 1, fogginess))
     .div(env.thresholdLux)
     .max(1e-6);
-  const gate = smoothstep(0.55, 1.25, seen).div(lamps.crowd);
-  const justSeen = env.backgroundShare.mul(0.5).add(0.085);
-  const peak = justSeen.mul(seen.pow(0.46)).mul(lamps.emphasis).min(5).mul(gate);
+  const gate = smoothstep(0.55, 1.25, seen).div(lamps.crowd.pow(1.12));
+  const justSeen = env.backgroundShare.mul(mix(0.45, 1.1, fogginess)).add(0.2);
+  const peak = justSeen
+    .mul(seen.pow(mix(0.38, 0.45, fogginess)))
+    .mul(lamps.emphasis)
+    .min(5)
+    .mul(gate);
   return { ray, fogginess, seen, gate, justSeen, peak };
 }
 
@@ -88,19 +92,28 @@ export function createLightSprites(
     .max(0)
     .mul(Math.LOG10E * Math.LN2);
 
+  const darkness = exp(env.backgroundShare.mul(-9));
   const lensPt = env.focalPt.mul(LENS_RADIUS_M).div(ray.lengthM);
-  const sigmaPt = vec2(decades.mul(0.055).add(CORE_SIGMA_PT), lensPt).length();
+  const sigmaPt = vec2(
+    decades
+      .mul(mix(0.03, 0.07, max(darkness, fogginess)))
+      .add(CORE_SIGMA_PT)
+      .add(fogginess.mul(0.14)),
+    lensPt,
+  ).length();
   const steadySigmaPt = max(sigmaPt, float(STEADY_SIGMA_PX).div(env.pixelsPerPt));
   const corePeak = peak.mul(sigmaPt.div(steadySigmaPt).pow2());
 
-  const darkness = exp(env.backgroundShare.mul(-6));
-  const glarePt = decades.pow2().mul(0.55).add(lensPt.mul(4));
+  const glarePt = decades
+    .pow2()
+    .mul(mix(0.45, 1.1, darkness))
+    .add(lensPt.mul(6));
   const fogPt = decades.add(0.8).mul(mix(13, 20, darkness));
   const haloPt = mix(glarePt, fogPt, fogginess).mul(lamps.halo.sqrt()).min(MAX_HALO_PT);
   const haloPeak = justSeen
     .mul(seen.pow(0.25))
-    .mul(mix(0.07, 0.13, fogginess))
-    .mul(lamps.halo.mul(lamps.emphasis).mul(gate));
+    .mul(mix(0.045, 0.062, fogginess))
+    .mul(lamps.halo.mul(lamps.emphasis).min(4).mul(gate));
 
   const radiusPt = max(haloPt, steadySigmaPt.mul(3.3)).mul(step(1e-4, gate));
   const offsetPt = positionGeometry.xy.mul(radiusPt);
@@ -111,8 +124,11 @@ export function createLightSprites(
   const core = exp(radiusSquared.mul(shape.z)).mul(shape.x);
   const halo = radiusSquared.mul(40).add(1).pow(-0.75).mul(shape.y);
   const fadeToRim = radiusSquared.oneMinus().max(0).pow2();
+  const color = varying(lamps.color);
+  // A real lamp outshines the daylight around it. Here its core displaces some, to keep its hue.
+  const displaced = color.oneMinus().mul(core.min(1).mul(env.backgroundShare).mul(0.5));
   return createMesh(geometry, {
-    color: vec4(varying(lamps.color).mul(core.add(halo).mul(fadeToRim)), 1),
+    color: vec4(color.mul(core.add(halo)).sub(displaced).mul(fadeToRim), 1),
     vertex: spriteCorner(env, lamps.positionM, offsetPt, radiusPt),
     layer: LAYER.lights,
     blend: 'add',

@@ -2,11 +2,11 @@ import { cameraProjectionMatrix, cameraViewMatrix, vec4 } from 'three/tsl';
 import {
   AdditiveBlending,
   DoubleSide,
-  Float32BufferAttribute,
   InstancedBufferAttribute,
   InstancedBufferGeometry,
   Mesh,
   NodeMaterial,
+  PlaneGeometry,
   type BufferGeometry,
 } from 'three/webgpu';
 import type { Vec3, Vec4 } from './Environment';
@@ -45,18 +45,23 @@ export function createMesh(geometry: BufferGeometry, drawing: Drawing): Mesh {
   return mesh;
 }
 
-/** One square from -1 to 1 for each instance. Every attribute holds four numbers an instance. */
-export function instancedQuads(attributes: Record<string, Float32Array>): InstancedBufferGeometry {
+type Instances = Record<string, Float32Array>;
+
+/** Copies of a shape. Every attribute holds four numbers an instance. */
+export function instanced(shape: BufferGeometry, attributes: Instances): InstancedBufferGeometry {
   const geometry = new InstancedBufferGeometry();
-  geometry.setIndex([0, 1, 2, 2, 1, 3]);
-  const corners = [-1, -1, 0, 1, -1, 0, -1, 1, 0, 1, 1, 0];
-  geometry.setAttribute('position', new Float32BufferAttribute(corners, 3));
+  geometry.setIndex(shape.index);
+  geometry.attributes = shape.attributes;
   for (const [name, values] of Object.entries(attributes)) {
     geometry.setAttribute(name, new InstancedBufferAttribute(values, 4));
     geometry.instanceCount = values.length / 4;
   }
   return geometry;
 }
+
+/** One square from -1 to 1 for each instance. */
+export const instancedQuads = (attributes: Instances): InstancedBufferGeometry =>
+  instanced(new PlaneGeometry(2, 2), attributes);
 
 export const packed = <Item>(items: Item[], fourNumbers: (item: Item) => number[]): Float32Array =>
   new Float32Array(items.flatMap(fourNumbers));

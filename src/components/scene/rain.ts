@@ -19,12 +19,12 @@ import { rayTo } from './extinction';
 import { landingLightLux } from './landingLight';
 import { createMesh, instancedQuads, LAYER, toClip } from './materials';
 
-const DROPS = 2400;
+const DROPS = 4000;
 /** The drops fill a cube ahead of the eye, and wrap around as it moves. */
 const CUBE_M = 24;
 const FALL_MS = 7;
 /** The eye smears a moving drop over about this long. */
-const PERSISTENCE_S = 0.03;
+const PERSISTENCE_S = 0.022;
 
 export interface Rain {
   mesh: Mesh;
@@ -55,8 +55,8 @@ export function createRain(env: Environment): Rain {
 
   // A drop is a lens full of sky, and it sparkles in the landing light.
   const ray = rayTo(env, headM);
-  const cdM2 = env.murkCdM2.mul(1.5).add(landingLightLux(env, ray).mul(0.004));
-  const nearness = smoothstep(4, CUBE_M, ray.lengthM).oneMinus().mul(0.4).add(0.08);
+  const cdM2 = env.murkCdM2.mul(1.45).add(landingLightLux(env, ray).mul(0.004));
+  const nearness = smoothstep(4, CUBE_M, ray.lengthM).oneMinus().mul(0.3).add(0.07);
   const paint = varying(vec4(cdM2.mul(env.exposurePerCdM2).min(1.2), nearness));
   const fade = varying(positionGeometry.xy).pow2().oneMinus().max(0);
   const color = vec4(paint.rgb, paint.a.mul(fade.x.pow2()).mul(fade.y));

@@ -6,9 +6,9 @@ export const LIGHT_COLORS = {
   white: [1, 0.86, 0.64],
   flash: [0.8, 0.9, 1],
   yellow: [1, 0.55, 0.03],
-  red: [1, 0.025, 0.012],
+  red: [1, 0.05, 0.028],
   green: [0.02, 1, 0.32],
-  blue: [0.03, 0.1, 1],
+  blue: [0.06, 0.18, 1],
 } as const satisfies Record<string, Rgb>;
 export type LightColor = keyof typeof LIGHT_COLORS;
 
@@ -48,8 +48,8 @@ export const END_LIGHT = lamp('red', 2500, [6, 2.25], 2.5);
 /** The red sector. Without its filter, the white sector is `PAPI_WHITE_GAIN` times as bright. */
 export const PAPI_LIGHT = lamp('red', 15_000, [8, 4], 3);
 export const PAPI_WHITE_GAIN = 2;
-export const TAXIWAY_EDGE_LIGHT = lamp('blue', 20, [90, 30], 15, 0, 1);
-export const TAXIWAY_CENTRELINE_LIGHT = lamp('green', 100, [90, 8], 4, 0, 0.3);
+export const TAXIWAY_EDGE_LIGHT = lamp('blue', 60, [90, 30], 15, 0, 1);
+export const TAXIWAY_CENTRELINE_LIGHT = lamp('green', 25, [90, 8], 4, 0, 0.3);
 
 /**
  * A beam is `peak * exp(-falloff * r ** 4)`, where r is 1 at the rim of the main beam. That

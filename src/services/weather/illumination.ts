@@ -27,7 +27,7 @@ export interface Illumination {
 }
 
 /** What the city sends upward, which haze and cloud send back. */
-const CITY_UPLIGHT_LUX: Rgb = [0.95, 0.66, 0.44];
+const CITY_UPLIGHT_LUX: Rgb = [0.62, 0.46, 0.34];
 const CLEAR_NIGHT_LUX: Rgb = [0.075, 0.075, 0.095];
 const GROUND_ALBEDO = 0.14;
 /** Fog toward the horizon is darker than a white card, because the ground under it is dark. */
@@ -43,7 +43,7 @@ const greyed = (rgb: Rgb, share: number): Rgb => mapRgb((i) => lerp(rgb[i], lumi
 const ADAPTATION_LOG10_CD_M2 = [-2, -1, 0, 1, 2, 3, 4];
 const EXPOSURE_LOG10 = [0, -0.15, -0.9, -1.68, -2.38, -3.08, -3.86];
 const SKY_EXPOSURE_SUN_DEG = [-13, -8, -4, 0, 6, 24];
-const SKY_EXPOSURE = [1, 0.36, 0.25, 0.22, 0.3, 0.85];
+const SKY_EXPOSURE = [1, 0.34, 0.23, 0.19, 0.19, 0.85];
 
 export function illuminate(air: Air): Illumination {
   const daylight = daylightAt(air.sunElevationDeg);
@@ -63,12 +63,14 @@ export function illuminate(air: Air): Illumination {
 
   const groundLux = totalLux(hazeDepth + fogDepth);
   const sunOnGroundLux = directLux(hazeDepth + fogDepth);
-  const glowCdM2 = (lux: Rgb) => greyed(scaleRgb(lux, FOG_ALBEDO / Math.PI), 0.45);
+  const glowCdM2 = (lux: Rgb) => greyed(scaleRgb(lux, FOG_ALBEDO / Math.PI), 0.55);
   const fogCdM2 = glowCdM2(totalLux(hazeDepth + fogDepth / 2));
 
   const obscured = 1 - Math.exp(-hazeDepth - 3 * fogDepth - 150 * air.fogPerM);
   const whiteCdM2 = luminance(groundLux) / Math.PI;
-  const adaptationCdM2 = lerp(whiteCdM2, 2 * luminance(fogCdM2), obscured);
+  // Under rain cloud the eye adapts to the sky, which is far brighter than the ground.
+  const gloom = 1 + air.cloudDepth / 40;
+  const adaptationCdM2 = lerp(whiteCdM2, 2.4 * gloom * luminance(fogCdM2), obscured);
   return {
     daylight,
     sunOnFogLux: directLux(hazeDepth),

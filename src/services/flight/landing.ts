@@ -1,7 +1,7 @@
 import { MS_PER_FPM, MS_PER_KT, RAD_PER_DEG } from '../../utils/units';
 import { RUNWAY_LENGTH_M, RUNWAY_WIDTH_M } from '../airport/runway';
 import type { Airframe } from './airframe';
-import { STEP_S, type FlightState } from './state';
+import type { FlightState } from './state';
 
 export type Outcome = 'flying' | 'landed' | 'off-runway' | 'gear-up' | 'crashed';
 
@@ -40,8 +40,8 @@ const NOSE_STRIKE_RAD = -10 * RAD_PER_DEG;
 const WING_STRIKE_RAD = 17 * RAD_PER_DEG;
 /** The belly's depth under the centre of gravity, as a share of the gear's. */
 const BELLY_SHARE = 0.45;
-/** A shorter hop is a skip of the tyres. */
-const BOUNCE_S = 0.3;
+/** A lower hop is a skip of the tyres. */
+const BOUNCE_M = 0.15;
 const GO_AROUND_HEIGHT_M = 15;
 const STOPPED_MS = 0.2;
 const TAXI_MS = 8;
@@ -77,11 +77,13 @@ function strikeOf({ rollRad, pitchRad, climbMs }: FlightState): string | null {
 /** Watches one flight from its start and writes its report. */
 export class LandingJudge {
   report = createReport();
-  private airborneS: number;
+  private isAirborne: boolean;
+  private highestM: number;
   private wasBeforeThreshold: boolean;
 
   constructor(private readonly airframe: Airframe) {
-    this.airborneS = airframe.state.onGround ? 0 : Infinity;
+    this.isAirborne = !airframe.state.onGround;
+    this.highestM = airframe.state.radioHeightM;
     this.wasBeforeThreshold = airframe.state.xM <= 0;
   }
 
@@ -92,12 +94,14 @@ export class LandingJudge {
     this.wasBeforeThreshold = state.xM <= 0;
 
     if (state.onGround || heightM < BELLY_SHARE * aircraft.gear.heightM) {
-      if (this.airborneS > 0) this.recordContact();
-      this.airborneS = 0;
+      if (this.isAirborne) this.recordContact();
+      this.isAirborne = false;
+      this.highestM = 0;
       this.judgeOnGround();
       return;
     }
-    this.airborneS += STEP_S;
+    this.isAirborne = true;
+    if (state.radioHeightM > this.highestM) this.highestM = state.radioHeightM;
     if (this.report.touchdown && state.radioHeightM > GO_AROUND_HEIGHT_M) {
       this.report = createReport();
     }
@@ -111,7 +115,7 @@ export class LandingJudge {
   private recordContact(): void {
     const { report } = this;
     const contact = touchdownOf(this.airframe.state);
-    const isSkip = this.airborneS < BOUNCE_S;
+    const isSkip = this.highestM < BOUNCE_M;
     if (report.touchdown) report.bounces += isSkip ? 0 : 1;
     else if (!isSkip) report.touchdown = contact;
     report.hardestSinkFpm = Math.max(report.hardestSinkFpm, contact.sinkFpm);

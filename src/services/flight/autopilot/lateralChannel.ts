@@ -31,8 +31,7 @@ export class LateralChannel {
     this.rollBias = this.yawBias = 0;
   }
 
-  /** `alignment` runs from 0 (crabbed, ball in the middle) to 1 (nose along the runway). */
-  accelerate(rightMs2: number, mostBankRad: number, alignment: number): void {
+  accelerate(rightMs2: number, mostBankRad: number): void {
     const { state } = this.plant;
     this.sideG += ((state.sideG - this.sideG) * CYCLE_S) / 0.5;
     const bankRad = clamp(
@@ -42,17 +41,22 @@ export class LateralChannel {
     );
     this.bankRad = moveToward(this.bankRad, bankRad, ROLL_RATE_RAD_S * CYCLE_S);
     this.holdBank(this.bankRad);
+  }
 
-    const speedMs = Math.max(state.tasMs, 5);
-    if (alignment === 0) {
-      this.crabRad = state.yawRad;
-      const turnRateRadS = (GRAVITY_MS2 * Math.sin(state.rollRad)) / speedMs;
-      this.yawBias = clamp(this.yawBias + 0.3 * state.betaRad * CYCLE_S, -1, 1);
-      this.yaw(2 * (turnRateRadS - state.yawRateRadS) + this.yawBias, 0);
-    } else {
-      const errorRad = wrapRad(this.crabRad * (1 - alignment) - state.yawRad);
-      this.yaw(G.yawKp * errorRad - G.yawKd * state.yawRateRadS + this.yawBias, state.betaRad);
-    }
+  /** Damps yaw and keeps the sideslip at zero, so that the aircraft crabs into the wind. */
+  coordinate(): void {
+    const { state } = this.plant;
+    this.crabRad = state.yawRad;
+    const turnRateRadS = (GRAVITY_MS2 * Math.sin(state.rollRad)) / Math.max(state.tasMs, 5);
+    this.yawBias = clamp(this.yawBias + 0.3 * state.betaRad * CYCLE_S, -1, 1);
+    this.yaw(2 * (turnRateRadS - state.yawRateRadS) + this.yawBias, 0);
+  }
+
+  /** Takes out a share of the crab. At 1 the nose points along the runway. */
+  align(share: number): void {
+    const { state } = this.plant;
+    const errorRad = wrapRad(this.crabRad * (1 - share) - state.yawRad);
+    this.yaw(G.yawKp * errorRad - G.yawKd * state.yawRateRadS + this.yawBias, state.betaRad);
   }
 
   /** On the runway: wings level, and steers for a heading. */

@@ -14,6 +14,7 @@ export class PitchChannel {
   /** What the model of the aircraft misses: gusts, ground effect, ice and look-up tables. */
   private alphaBiasRad = 0;
   private elevatorBiasRad = 0;
+  private pitchRad = 0;
   private smoothForceN = 0;
   private steadyElevatorRad = 0;
 
@@ -22,6 +23,7 @@ export class PitchChannel {
   reset(): void {
     const { aircraft, state, controls } = this.plant;
     this.elevator = controls.elevator;
+    this.pitchRad = state.pitchRad;
     this.smoothForceN = wingForceN(this.plant);
     const alphaRad = this.alphaForRad(state.normalG);
     this.alphaBiasRad = state.onGround ? 0 : clamp(state.alphaRad - alphaRad, -0.1, 0.1);
@@ -45,15 +47,17 @@ export class PitchChannel {
       mostAlphaRad,
     );
     const pathRad = state.climbMs / Math.max(state.tasMs, 5);
-    const pitchRad = clamp(pathRad + wantedAlphaRad * bankCos, leastPitchRad, 0.3);
-    this.holdPitch(pitchRad, alphaRad);
+    this.pitchRad = clamp(pathRad + wantedAlphaRad * bankCos, leastPitchRad, 0.3);
+    this.holdPitch(this.pitchRad, alphaRad);
     this.followWithTrim();
   }
 
   /** On the ground: lowers the nose wheel gently, then holds it there. */
-  lowerNose(pitchRad: number): void {
-    if (this.plant.state.noseWheelOnGround) this.moveServo(this.steadyElevatorRad - 0.01);
-    else this.holdPitch(pitchRad, pitchRad);
+  lowerNose(): void {
+    const { state } = this.plant;
+    this.pitchRad = Math.max(Math.min(this.pitchRad, state.pitchRad) - G.derotate * CYCLE_S, -0.03);
+    if (state.noseWheelOnGround) this.moveServo(this.steadyElevatorRad - 0.02);
+    else this.holdPitch(this.pitchRad, this.pitchRad);
   }
 
   /** Moves what the servo holds steadily into the trim, leaving the surface where it is. */

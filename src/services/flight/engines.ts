@@ -12,6 +12,8 @@ const IDLING_DRAG = 0.06;
 const DRIVEN_BELOW_POWER = 0.15;
 /** Fits static thrust to the manual's take-off run. */
 const STATIC_INFLOW = 1.27;
+/** A propeller blows the wing behind it, so uneven thrust rolls the aircraft to the weak side. */
+const SLIPSTREAM_LIFT = 0.35;
 const IDLE_RPM_SHARE = 0.26;
 /** Metres flown per turn, in diameters, by a propeller on its fine-pitch stop. */
 const WINDMILLING_ADVANCE_RATIO = 0.85;
@@ -112,12 +114,15 @@ export function thrustYawNm({ engineMounts }: Aircraft, thrusts: Thrusts): numbe
   return yawNm;
 }
 
-export function addThrustLoads({ aircraft, state, loads }: Airframe): void {
+export function addThrustLoads({ aircraft, state, coefficients, flow, loads }: Airframe): void {
   const mounts = aircraft.engineMounts;
   for (let i = 0; i < mounts.length; i++) {
     const thrustN = thrustAtN(mounts[i].rightM, state);
     loads.xN += thrustN;
     loads.pitchNm += thrustN * mounts[i].belowM;
   }
-  loads.yawNm += thrustYawNm(aircraft, state);
+  const yawNm = thrustYawNm(aircraft, state);
+  const blownNm = aircraft.engine.kind === 'piston' ? SLIPSTREAM_LIFT * coefficients.lift * yawNm : 0;
+  loads.rollNm += blownNm * flow.cosAlpha;
+  loads.yawNm += yawNm + blownNm * flow.sinAlpha;
 }

@@ -25,7 +25,7 @@ export const LIGHT_TWIN: Aircraft = {
       liftElevator: -0.81,
       liftMax: 1.52,
       dragMin: 0.0235,
-      dragInduced: 0.056,
+      dragInduced: 0.06,
       liftAtMinDrag: 0,
       pitchZero: 0.07,
       pitchAlpha: -0.137,
@@ -78,7 +78,7 @@ export const LIGHT_TWIN: Aircraft = {
       yawRudder: 0.1152,
     },
   },
-  travelDeg: { elevator: 9, trim: 5, aileron: 18, rudder: 17 },
+  travelDeg: { elevator: 9, trim: 5, aileron: 18, rudder: 15 },
   gear: {
     noseAheadM: 2.55,
     mainBehindM: 0.35,
@@ -92,7 +92,7 @@ export const LIGHT_TWIN: Aircraft = {
     powerW: 285 * W_PER_HP,
     maxRpm: 2700,
     propellerDiameterM: 1.943,
-    propellerEfficiency: 0.78,
+    propellerEfficiency: 0.755,
     lagS: 0.4,
   },
   engineMounts: [

@@ -1,1 +1,3 @@
-export const linkSlices = [] as const;
+import { linkStatus, udpHost } from './udpHost';
+
+export const linkSlices = [udpHost, linkStatus] as const;

@@ -29,7 +29,11 @@ export const udpExtension: FlyExtension = {
   addOptions(command) {
     command
       .addOption(new Option('--udp <format>', 'link to a host over UDP').choices(LINK_FORMATS))
-      .option('--udp-host <host:port>', 'where state goes; no other address is heard', parseEndpoint)
+      .option(
+        '--udp-host <host:port>',
+        'where state goes; no other address is heard',
+        parseEndpoint,
+      )
       .option('--udp-listen <port>', 'where controls come (default: any)', integerIn(1024, 65535));
   },
 

@@ -7,12 +7,10 @@ const FIRST_MULTICAST_OCTET = 224;
 const PORT_RULE = 'Give a port from 1024 to 65535.';
 
 // Not a name: a datagram carries only its sender's address, and that is what it is accepted by.
-const address = z
-  .ipv4('Give an IPv4 address, such as 192.168.1.20.')
-  .refine((text) => {
-    const firstOctet = parseInt(text, 10);
-    return firstOctet > 0 && firstOctet < FIRST_MULTICAST_OCTET;
-  }, 'Give the address of one computer.');
+const address = z.ipv4('Give an IPv4 address, such as 192.168.1.20.').refine((text) => {
+  const firstOctet = parseInt(text, 10);
+  return firstOctet > 0 && firstOctet < FIRST_MULTICAST_OCTET;
+}, 'Give the address of one computer.');
 
 const port = z.int(PORT_RULE).min(1024, PORT_RULE).max(65535, PORT_RULE);
 

@@ -1,8 +1,4 @@
 import { entitlement } from './entitlement';
-import type { AppStore } from './store';
+import { padMapping } from './padMapping';
 
-export const proSlices = [entitlement] as const;
-
-export function startPro(store: AppStore): void {
-  void store;
-}
+export const proSlices = [entitlement, padMapping] as const;

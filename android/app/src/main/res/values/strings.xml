@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">Flight Sim</string>
+</resources>

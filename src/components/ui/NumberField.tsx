@@ -42,9 +42,11 @@ function describe(issue: z.core.$ZodIssue, text: string, scale: number): string 
 /** `<NumberField label="Span" unit={units.length} {...form.number('spanM')} />` */
 export function NumberField({ label, unit, value, rule, issue, onChange }: Props) {
   const scale = scaleOf(unit);
+  // Rounded, so that 7 % is 0.07 and a limit can be typed exactly.
+  const valueOf = (text: string) => Number((parseTyped(text) * scale).toPrecision(15));
   const [typed, setTyped] = useState<string>();
   // What was typed stays, such as "1." or "-", for as long as it means the form's value.
-  const current = typed !== undefined && Object.is(parseTyped(typed) * scale, value);
+  const current = typed !== undefined && Object.is(valueOf(typed), value);
   const text = current ? typed : formatTyped(value / scale);
   return (
     <TextField
@@ -56,7 +58,7 @@ export function NumberField({ label, unit, value, rule, issue, onChange }: Props
       maxLength={24}
       onChangeText={(next) => {
         setTyped(next);
-        onChange(parseTyped(next) * scale);
+        onChange(valueOf(next));
       }}
     />
   );

@@ -1,1 +1,3 @@
-export const cockpitRoutes = {};
+import { AboutScreen } from '../screens/settings/AboutScreen';
+
+export const cockpitRoutes = { About: { screen: AboutScreen, linking: 'settings/about' } };

@@ -1,0 +1,122 @@
+import { DrawerActions, useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { Key } from '../../components/controls/Key';
+import type { Insets } from '../../components/instruments/panelLayout';
+import { Text } from '../../components/ui/Text';
+import { colors, RADIUS, space, TOUCH_PT } from '../../components/ui/theme';
+import { hudToggled, presetChosen } from '../../redux/conditions';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { activePreset, PRESET_NAMES } from '../../services/weather/conditions';
+import { runwayVisualRangeM } from '../../services/weather/visibility';
+import { FLY_MODES, HIGHEST_RVR_M, type FlyActions, type FlyStatus } from './FlightSession';
+
+const MODE_LABELS = { demo: 'Demo', autopilot: 'Autopilot', hand: 'Hand-fly' };
+const PRESET_LABELS = { day: 'Day', dusk: 'Dusk', night: 'Night', cat2: 'CAT II fog' };
+/** A narrower single row has room only for the instructor's icon. */
+const ROOMY_ROW_PT = 700;
+
+export type Sheet = 'instructor' | 'aircraft';
+
+interface Props {
+  status: FlyStatus;
+  actions: FlyActions;
+  sheet: Sheet | undefined;
+  onSheet(sheet: Sheet | undefined): void;
+  oneRow: boolean;
+  widthPt: number;
+  insets: Insets;
+}
+
+/** Where the keys end, from the top of the window. */
+export const topBarBottomPt = (oneRow: boolean, insets: Insets) =>
+  insets.top + (oneRow ? 1 : 2) * TOUCH_PT;
+
+export function TopBar({ status, actions, sheet, onSheet, oneRow, widthPt, insets }: Props) {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const conditions = useAppSelector((state) => state.conditions);
+  const preset = activePreset(conditions);
+  const rvrM = runwayVisualRangeM(conditions);
+  const waiting = status.mode === undefined;
+  const cramped = oneRow && widthPt - insets.left - insets.right < ROOMY_ROW_PT;
+  const wide = !oneRow && styles.grow;
+  return (
+    <View style={[styles.bar, { top: insets.top, left: insets.left + 3, right: insets.right + 3 }]}>
+      <View style={oneRow && styles.oneRow}>
+        <View style={styles.keys}>
+          <Key
+            label="Menu"
+            icon="menu"
+            onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+          />
+          {FLY_MODES.map((mode) => (
+            <Key
+              key={mode}
+              label={MODE_LABELS[mode]}
+              primary={waiting && mode === 'demo'}
+              selected={status.mode === mode}
+              onPress={() => actions.chooseMode(mode)}
+              style={wide}
+            />
+          ))}
+          <Key
+            label="Pause"
+            icon={status.paused ? 'play' : 'pause'}
+            selected={status.paused && !waiting}
+            onPress={actions.togglePause}
+          />
+          <Key label="Aircraft" icon="airplane" onPress={() => onSheet('aircraft')} />
+        </View>
+        <View style={styles.keys}>
+          {PRESET_NAMES.map((name) => (
+            <Key
+              key={name}
+              label={PRESET_LABELS[name]}
+              selected={preset === name}
+              onPress={() => dispatch(presetChosen(name))}
+              style={wide}
+            />
+          ))}
+          <Key label="HUD" selected={conditions.hudOn} onPress={() => dispatch(hudToggled())} />
+          <Key
+            label="Instructor"
+            icon={cramped ? 'tune-variant' : undefined}
+            selected={sheet === 'instructor'}
+            onPress={() => onSheet(sheet === 'instructor' ? undefined : 'instructor')}
+          />
+        </View>
+      </View>
+      <View style={styles.tags}>
+        {waiting && (
+          <Text
+            variant="label"
+            tone="onAccent"
+            maxFontSizeMultiplier={1.2}
+            style={[styles.tag, styles.hint]}
+          >
+            Tap Demo to watch a landing
+          </Text>
+        )}
+        <Text variant="mono" allowFontScaling={false} style={[styles.tag, styles.rvr]}>
+          {rvrM > HIGHEST_RVR_M ? `RVR >${HIGHEST_RVR_M} m` : `RVR ${rvrM} m`}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { position: 'absolute', pointerEvents: 'box-none' },
+  oneRow: { flexDirection: 'row', justifyContent: 'space-between' },
+  keys: { flexDirection: 'row' },
+  grow: { flexGrow: 1 },
+  tags: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    marginHorizontal: 1,
+    pointerEvents: 'none',
+  },
+  tag: { paddingHorizontal: space.s, paddingVertical: 2, borderRadius: RADIUS, overflow: 'hidden' },
+  hint: { fontSize: 13, backgroundColor: colors.accent },
+  rvr: { marginLeft: 'auto', fontSize: 12, backgroundColor: colors.glass },
+});

@@ -1,0 +1,3 @@
+import type { Flight } from '../../services/flight/flight';
+
+export const useUdpHost: (flight: Flight) => void = () => {};

@@ -47,7 +47,7 @@ function heightsAt(surface: Point[], xs: number[]): number[] {
 }
 
 /** Vertical cuts through the section at each of its points. */
-function cutsOf(outline: Outline) {
+export function cutsOf(outline: Outline) {
   const nose = foremostIndex(outline);
   const endX = Math.min(outline[0].x, outline[outline.length - 1].x);
   const xs = outline.map(({ x }) => Math.min(x, endX)).sort((a, b) => a - b);

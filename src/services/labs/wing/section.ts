@@ -1,8 +1,12 @@
+import type { Job } from '../../../utils/job';
 import { interpolate } from '../../../utils/math';
 import { RAD_PER_DEG } from '../../../utils/units';
-import type { PolarPoint } from '../airfoil/airfoil';
+import { DEFAULT_CONDITIONS, type Airfoil, type PolarPoint } from '../airfoil/airfoil';
+import { analyseAirfoil, type PolarProgress } from '../airfoil/analyseAirfoil';
+import { peakLiftOf } from '../airfoil/stall';
 
 export const CRUISE_CL = 0.5;
+const WHOLE_RANGE = { fromDeg: -8, toDeg: 24, stepDeg: 0.5 };
 
 /** What a wing needs to know of its airfoil. */
 export interface Section {
@@ -13,7 +17,7 @@ export interface Section {
   cruiseCd: number;
 }
 
-export function sectionOf(polar: PolarPoint[]): Section {
+function sectionOf(polar: PolarPoint[]): Section {
   const peak = polar.reduce((best, point) => (point.cl > best.cl ? point : best));
   // Going down from the peak for as long as lift falls leaves a table that ascends in lift.
   const rising = [peak];
@@ -36,4 +40,23 @@ export function sectionOf(polar: PolarPoint[]): Section {
     zeroLiftCm: atLift(0, 'cm'),
     cruiseCd: atLift(CRUISE_CL, 'cd'),
   };
+}
+
+const spansCruiseAndStall = (polar: PolarPoint[]) =>
+  peakLiftOf(polar).stallDeg !== null && polar[0].cl <= CRUISE_CL;
+
+/** From the saved polar. One that is missing or too short is solved here, in the same air. */
+export function* findSection(
+  airfoil: Pick<Airfoil, 'coords'> & Partial<Airfoil>,
+): Job<Section, PolarProgress> {
+  const { coords, analysis, conditions } = airfoil;
+  if (analysis && spansCruiseAndStall(analysis.polar)) return sectionOf(analysis.polar);
+  const air = (analysis && conditions) ?? DEFAULT_CONDITIONS;
+  const { polar } = yield* analyseAirfoil(coords, { ...air, ...WHOLE_RANGE });
+  const { clMax, stallDeg } = peakLiftOf(polar);
+  const reachesTheEnd = polar[polar.length - 1]?.alphaDeg === WHOLE_RANGE.toDeg;
+  if (clMax === null || (stallDeg === null && !reachesTheEnd)) {
+    throw new Error("The airfoil's polar does not reach its stall, so the wing's cannot be found.");
+  }
+  return sectionOf(polar);
 }

@@ -41,7 +41,8 @@ interface AirfoilOptions {
 }
 
 async function runAirfoil(section: string, { re, mach, alpha, shapeOnly }: AirfoilOptions) {
-  const { conditionsSchema, DEFAULT_CONDITIONS } = await import('../../src/services/labs/airfoil/airfoil');
+  const { conditionsSchema, DEFAULT_CONDITIONS } =
+    await import('../../src/services/labs/airfoil/airfoil');
   const { measureShape } = await import('../../src/services/labs/airfoil/outline');
   const conditions = conditionsSchema.parse({
     ...DEFAULT_CONDITIONS,
@@ -60,7 +61,9 @@ async function runAirfoil(section: string, { re, mach, alpha, shapeOnly }: Airfo
   printJson({ ...shape, polar, unconvergedDeg, supersonicDeg, ...peakLiftOf(polar), cpuS: cpuS() });
 }
 
-type WingOptions = Record<'span' | 'root' | 'tip' | 'sweep' | 'twist', number> & { airfoil: string };
+type WingOptions = Record<'span' | 'root' | 'tip' | 'sweep' | 'twist', number> & {
+  airfoil: string;
+};
 
 async function runWing({ span, root, tip, sweep, twist, airfoil }: WingOptions) {
   const { planformSchema } = await import('../../src/services/labs/wing/wing');

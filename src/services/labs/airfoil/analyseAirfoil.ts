@@ -39,7 +39,11 @@ const rounded = (value: number) => Math.round(value * 1e4) / 1e4;
 
 function withSolution(analysis: Analysis, { point, pressures }: Solution): Analysis {
   const at = analysis.polar.filter(({ alphaDeg }) => alphaDeg < point.alphaDeg).length;
-  const inserted = <Item>(items: Item[], item: Item) => [...items.slice(0, at), item, ...items.slice(at)];
+  const inserted = <Item>(items: Item[], item: Item) => [
+    ...items.slice(0, at),
+    item,
+    ...items.slice(at),
+  ];
   return {
     ...analysis,
     polar: inserted(analysis.polar, point),
@@ -47,7 +51,11 @@ function withSolution(analysis: Analysis, { point, pressures }: Solution): Analy
   };
 }
 
-const withMark = (analysis: Analysis, list: 'supersonicDeg' | 'unconvergedDeg', alphaDeg: number) => ({
+const withMark = (
+  analysis: Analysis,
+  list: 'supersonicDeg' | 'unconvergedDeg',
+  alphaDeg: number,
+) => ({
   ...analysis,
   [list]: ascending([...analysis[list], alphaDeg]),
 });
@@ -60,12 +68,21 @@ function* reporting<Result>(job: Job<Result, void>, progress: PolarProgress) {
 }
 
 /** Sweeps up and then down from 0°, as a tunnel would, so that each angle starts from attached flow. */
-export function* analyseAirfoil(outline: Outline, conditions: PolarConditions): Job<Analysis, PolarProgress> {
+export function* analyseAirfoil(
+  outline: Outline,
+  conditions: PolarConditions,
+): Job<Analysis, PolarProgress> {
   const mesh = meshOf(outline);
   const air = new Freestream(conditions.reynolds, conditions.mach);
   const angles = anglesOf(conditions);
   const pressureX = mesh.surface.map(({ x }) => rounded(x));
-  let analysis: Analysis = { polar: [], unconvergedDeg: [], supersonicDeg: [], pressureX, pressures: [] };
+  let analysis: Analysis = {
+    polar: [],
+    unconvergedDeg: [],
+    supersonicDeg: [],
+    pressureX,
+    pressures: [],
+  };
   let finished = 0;
   const progress = () => ({ share: finished / angles.length, analysis });
 
@@ -76,14 +93,21 @@ export function* analyseAirfoil(outline: Outline, conditions: PolarConditions): 
     let latest = level;
     let failures = 0;
     for (const alphaDeg of sweep) {
-      const inviscidPocket = supersonicLength(mesh, air, outer.inviscidSpeeds(alphaDeg * RAD_PER_DEG));
+      const inviscidPocket = supersonicLength(
+        mesh,
+        air,
+        outer.inviscidSpeeds(alphaDeg * RAD_PER_DEG),
+      );
       // The boundary layer weakens the suction, but not by this much.
       const hopeless = inviscidPocket > 2 * LONGEST_SUPERSONIC_POCKET || failures === MOST_FAILURES;
-      const solution = hopeless ? undefined : yield* reporting(flow.solve(alphaDeg, latest), progress());
+      const solution = hopeless
+        ? undefined
+        : yield* reporting(flow.solve(alphaDeg, latest), progress());
       const pocket = solution ? supersonicLength(mesh, air, solution.speeds) : inviscidPocket;
       if (pocket > 0) analysis = withMark(analysis, 'supersonicDeg', alphaDeg);
       else if (!solution) analysis = withMark(analysis, 'unconvergedDeg', alphaDeg);
-      if (solution && pocket <= LONGEST_SUPERSONIC_POCKET) analysis = withSolution(analysis, solution);
+      if (solution && pocket <= LONGEST_SUPERSONIC_POCKET)
+        analysis = withSolution(analysis, solution);
       latest = solution ?? latest;
       level ??= solution;
       if (!hopeless) failures = solution ? 0 : failures + 1;

@@ -57,7 +57,8 @@ export class Coupling {
       gmres.finish(this.forcing);
       this.response.to(this.forcing, true);
       const { speeds } = this.response;
-      const undone = iteration > 0 && -dot(speeds, lastStep) > TRUST.undoing * dot(lastStep, lastStep);
+      const undone =
+        iteration > 0 && -dot(speeds, lastStep) > TRUST.undoing * dot(lastStep, lastStep);
       trust = Math.min(1, trust * (undone ? TRUST.shrink : TRUST.grow));
       lastStep.set(speeds);
       const size = this.takeNewtonStep(trust);

@@ -1,4 +1,3 @@
-import type { Freestream } from './freestream';
 import type { Mesh } from './mesh';
 import type { Station } from './station';
 

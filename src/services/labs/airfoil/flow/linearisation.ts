@@ -21,7 +21,13 @@ export class Linearisation {
   readonly massGains = new Float64Array(UNKNOWNS);
 
   /** `errors` are the equations' at the stations as they stand. */
-  update(equations: Equations, from: Upstream, to: Stencil, stiffness: number, errors: Float64Array) {
+  update(
+    equations: Equations,
+    from: Upstream,
+    to: Stencil,
+    stiffness: number,
+    errors: Float64Array,
+  ) {
     const { rows } = this;
     const { station } = to;
     const [starts, ends] = [from.nudged(), to.nudged()];

@@ -53,7 +53,8 @@ export class March {
   private leaveStagnation(first: number, side: Side): number {
     const { law } = this;
     const { speeds, nodes, atStagnation } = this.layer;
-    const tooClose = side * speeds[first] < NEAREST_START * Math.abs(speeds[first] - speeds[first - side]);
+    const tooClose =
+      side * speeds[first] < NEAREST_START * Math.abs(speeds[first] - speeds[first - side]);
     const last = tooClose ? first + side : first;
     for (let i = first; i !== last + side; i += side) {
       const { laminar, turbulent, arc } = nodes[i];

@@ -116,7 +116,7 @@ function squaredOff(outline: Outline): Outline {
 function wakeNodesOf(start: Point, bisector: Point, gap: number): Point[] {
   const deadAirLength = DEAD_AIR_GAPS * gap;
   const nodes = [start];
-  for (let arc = 0; arc < WAKE_LENGTH + 2 * deadAirLength; ) {
+  for (let arc = 0; arc < WAKE_LENGTH + 2 * deadAirLength;) {
     const longest = arc < deadAirLength ? Math.max(TAIL_PANEL, gap / 3) : Infinity;
     const length = Math.min(longest, TAIL_PANEL + WAKE_GROWTH * arc);
     const middle = arc + length / 2;

@@ -142,9 +142,11 @@ export function* solveOuterFlow(mesh: Mesh): Job<OuterFlow, void> {
       const [cos, sin] = [Math.cos(alphaRad), Math.sin(alphaRad)];
       const speedOf = (row: Float64Array) => row[count] * cos + row[count + 1] * sin;
       // The real wake bends to follow the flow, so it feels the whole speed.
-      return new Float64Array(speeds.map((row, i) =>
-        i > surface.length ? Math.hypot(speedOf(row), speedOf(crossSpeeds[i])) : speedOf(row),
-      ));
+      return new Float64Array(
+        speeds.map((row, i) =>
+          i > surface.length ? Math.hypot(speedOf(row), speedOf(crossSpeeds[i])) : speedOf(row),
+        ),
+      );
     },
   };
 }

@@ -75,7 +75,9 @@ export class SectionFlow {
     if (from !== this.held) layer.forgetStates();
     layer.speeds.set(from.speeds);
     layer.masses.set(from.masses);
-    const share = previous ? (alphaDeg - point.alphaDeg) / (point.alphaDeg - previous.point.alphaDeg) : 0;
+    const share = previous
+      ? (alphaDeg - point.alphaDeg) / (point.alphaDeg - previous.point.alphaDeg)
+      : 0;
     if (previous && share > 0 && share < 1.5) {
       addScaled(layer.speeds, share, from.speeds);
       addScaled(layer.speeds, -share, previous.speeds);
@@ -99,6 +101,12 @@ export class SectionFlow {
       xTrUpper: Math.min(1, layer.xOf(layer.upperTransition)),
       xTrLower: Math.min(1, layer.xOf(layer.lowerTransition)),
     };
-    return { point, pressures, speeds: layer.speeds.slice(), masses: layer.masses.slice(), previous };
+    return {
+      point,
+      pressures,
+      speeds: layer.speeds.slice(),
+      masses: layer.masses.slice(),
+      previous,
+    };
   }
 }

@@ -45,7 +45,7 @@ export class Step extends Stencil {
   constructor(regime: Regime, air: Freestream, deadAir: number) {
     super(regime, air, deadAir);
     // N runs from 0 to 9, where the other unknowns are logarithms.
-    this.turbulenceWeight = regime === 'laminar' ? (0.1) : 1;
+    this.turbulenceWeight = regime === 'laminar' ? 0.1 : 1;
   }
 
   /** Solves the layer's equations, from the present state if it can. False if they have no solution. */

@@ -1,0 +1,50 @@
+-- What draw() puts over the view. It crosses once a frame, as one list.
+local fail = require("errors").fail
+local strict = require("strict")
+local wire = require("wire")
+local finite, tostring, sub, concat = strict.finite, tostring, string.sub, table.concat
+
+local MOST_SHAPES = 64
+local LONGEST_TEXT_BYTES = 200
+
+local colours = wire.names.colours
+local isColour = {}
+for _, colour in ipairs(colours) do isColour[colour] = true end
+
+local shapes -- present only inside draw()
+
+local function add(kind, colour, x, y, ...)
+  if not shapes then fail("screen." .. kind .. " works only in draw()") end
+  if #shapes == MOST_SHAPES then fail("draw() can show at most " .. MOST_SHAPES .. " things") end
+  colour = colour or colours[1]
+  if not isColour[colour] then fail("the colour must be one of " .. concat(colours, ", ")) end
+  shapes[#shapes + 1] = { kind, colour, finite(x, kind, "'s x"), finite(y, kind, "'s y"), ... }
+end
+
+local function short(text)
+  if text == nil then fail("the text is nil") end
+  return sub(tostring(text), 1, LONGEST_TEXT_BYTES)
+end
+
+local api = {}
+
+function api.text(x, y, text, colour)
+  add("text", colour, x, y, short(text))
+end
+
+function api.line(x, y, toX, toY, colour)
+  add("line", colour, x, y, finite(toX, "line", "'s toX"), finite(toY, "line", "'s toY"))
+end
+
+function api.gauge(x, y, label, value, min, max, colour)
+  value, min, max = finite(value, "gauge", "'s value"), finite(min, "gauge", "'s min"), finite(max, "gauge", "'s max")
+  if min >= max then fail("gauge's max must be above its min") end
+  add("gauge", colour, x, y, short(label), value, min, max)
+end
+
+local screen = { api = strict.view("screen", api) }
+
+function screen.begin(drawing) shapes = drawing and {} or nil end
+function screen.pack() return wire.encode(shapes) end
+
+return screen

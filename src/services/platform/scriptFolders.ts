@@ -37,8 +37,6 @@ function folderAt(root: string): Folder {
     read: (name) => fs.readFile(pathOf(name), BYTES),
     async replace(name, bytes) {
       await finishSaving(name);
-      // Android can leave the tail of a longer file that it writes over.
-      await unlink(PARTIAL + name);
       await fs.writeFile(pathOf(PARTIAL + name), bytes, BYTES);
       await fs.moveFile(pathOf(PARTIAL + name), pathOf(COMPLETE + name));
       await putInPlace(name);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Flight } from '../flight/flight';
 import {
   conditionsSchema,
   LIGHT_SYSTEMS,
@@ -34,6 +35,15 @@ const isOn = z.boolean();
 export interface ConditionsAccess {
   get(): SimConditions;
   change(changes: Partial<SimConditions>): void;
+}
+
+/** Conditions that belong to one flight, where there is no store to keep them. */
+export function ownConditions(flight: Flight, initial: SimConditions): ConditionsAccess {
+  let conditions = initial;
+  return {
+    get: () => conditions,
+    change: (changes) => flight.setConditions((conditions = { ...conditions, ...changes })),
+  };
 }
 
 /** `weather` and `lights`. Changes wait in `pending` until the call that made them has ended well. */

@@ -1,6 +1,8 @@
 import { bytesOf } from '../wire';
 
 const LONGEST_NAME_BYTES = 100;
+/** No control character or broken UTF-8, and no colon, after which Android reads a path as a URI. */
+const ORDINARY_NAME = /^[ -9;-~\u00A0-\uFFFC]+$/;
 
 /** A path or a write that the sandbox does not allow, as against an ordinary file error. */
 export class Refusal extends Error {}
@@ -17,7 +19,7 @@ export function confinedPath(path: string, forWriting: boolean): string {
   }
   if (names.some((name) => name.startsWith('.'))) throw new Refusal('hidden files are off limits');
   const isOrdinary = (name: string) =>
-    /^[^\p{Cc}\uFFFD]+$/u.test(name) && bytesOf(name).length <= LONGEST_NAME_BYTES;
+    ORDINARY_NAME.test(name) && bytesOf(name).length <= LONGEST_NAME_BYTES;
   if (names.length === 0 || !names.every(isOrdinary)) throw new Refusal('it is not a file name');
   const confined = names.join('/');
   if (forWriting && /\.lua[. ]*$/i.test(confined)) throw new Refusal('scripts are read-only');

@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { Notices } from '../components/ui/Notices';
 import { colors } from '../components/ui/theme';
+import { openScripts } from '../redux/openScripts';
 import { persist } from '../redux/persistence';
 import { startPro } from '../redux/startPro';
 import { createStore, storedSlices, type AppStore } from '../redux/store';
@@ -22,6 +23,7 @@ async function openStore(): Promise<AppStore> {
   const flush = await persist(store, storedSlices, deviceStorage);
   // The system may end a backgrounded app without another word.
   AppState.addEventListener('change', flush);
+  AppState.addEventListener('change', await openScripts(store));
   startPro(store);
   return store;
 }

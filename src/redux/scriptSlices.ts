@@ -1,1 +1,5 @@
-export const scriptSlices = [] as const;
+import { portPermissions } from './portPermissions';
+import { scriptConsole } from './scriptConsole';
+import { scripts } from './scripts';
+
+export const scriptSlices = [scripts, portPermissions, scriptConsole] as const;

@@ -38,7 +38,11 @@ export function diskBeside(scriptPath: string): Disk {
     async replace(name, bytes) {
       const target = join(root, name);
       const draft = join(dirname(target), `.${basename(target)}.${process.pid}`);
-      await writeFile(draft, bytes, { encoding: 'latin1', flag: 'wx', mode: linkStats(target)?.mode });
+      await writeFile(draft, bytes, {
+        encoding: 'latin1',
+        flag: 'wx',
+        mode: linkStats(target)?.mode,
+      });
       await rename(draft, target);
     },
     append: (name, bytes) => appendFile(join(root, name), bytes, 'latin1'),

@@ -21,7 +21,12 @@ function overlaid(base: unknown, changes: unknown): unknown {
 
 /** `aircraft` and `autopilot`, and what the script turned out to define. */
 export function flightServices(flight: Flight) {
-  const defined = { aircraft: LIGHT_TWIN as Aircraft, step: false, draw: false, aerodynamics: false };
+  const defined = {
+    aircraft: LIGHT_TWIN as Aircraft,
+    step: false,
+    draw: false,
+    aerodynamics: false,
+  };
   let isLoaded = false;
   let engage: boolean | undefined;
 

@@ -16,7 +16,7 @@ export interface Mailbox {
   view: DataView;
 }
 
-export const mailboxIn = (memory: ArrayBufferLike, offset: number): Mailbox => ({
+export const mailboxIn = (memory: ArrayBuffer, offset: number): Mailbox => ({
   bytes: Buffer.from(memory, offset, MAILBOX_BYTES),
   view: new DataView(memory, offset, MAILBOX_BYTES),
 });

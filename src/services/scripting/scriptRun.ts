@@ -1,4 +1,5 @@
 import { messageOf } from '../../utils/errors';
+import type { Aircraft } from '../flight/aircraft';
 import type { Flight } from '../flight/flight';
 import { LIGHT_TWIN } from '../flight/lightTwin';
 import type { Start } from '../flight/start';
@@ -44,11 +45,12 @@ export class ScriptRun {
    */
   constructor(
     private readonly flight: Flight,
-    start: Start,
+    start: Start | ((aircraft: Aircraft) => Start),
     source: string,
     private readonly world: ScriptWorld,
   ) {
-    flight.start(start, LIGHT_TWIN);
+    const startOf = typeof start === 'function' ? start : () => start;
+    flight.start(startOf(LIGHT_TWIN), LIGHT_TWIN);
     const aircraft = flightServices(flight);
     const weather = weatherServices(world.conditions);
     this.udp = udpServices(world.udp, this.console);
@@ -61,7 +63,7 @@ export class ScriptRun {
       ...fileServices(world.files, this.console),
       print: (output) => void this.console.write(textOf(output as Bytes)),
     });
-    this.load(source, start);
+    this.load(source, startOf);
   }
 
   /** Calls the script's draw(), for the frame that is about to be shown. */
@@ -78,7 +80,7 @@ export class ScriptRun {
     await (this.released ??= this.release());
   }
 
-  private load(source: string, start: Start): void {
+  private load(source: string, startOf: (aircraft: Aircraft) => Start): void {
     const { flight, sandbox, defined } = this;
     const failure = sandbox.load(source, flight);
     this.finishCall(!failure);
@@ -95,7 +97,7 @@ export class ScriptRun {
       },
     });
     try {
-      flight.start(start, defined.aircraft);
+      flight.start(startOf(defined.aircraft), defined.aircraft);
     } catch (error) {
       if (this.status === 'running') {
         this.fail({ isLate: false, problem: { kind: 'error', text: messageOf(error) } });
@@ -103,7 +105,7 @@ export class ScriptRun {
     }
     if (this.status === 'running') return sandbox.applyWrites(flight);
     void this.stop();
-    flight.start(start);
+    flight.start(startOf(LIGHT_TWIN));
   }
 
   private control(): void {

@@ -15,6 +15,11 @@ const LARGEST_DATAGRAM_BYTES = 65_507;
 const hostSchema = z.string().regex(/^[\w.-]{1,253}$/, 'must be an IPv4 address or a host name');
 const dataSchema = z.string().max(LARGEST_DATAGRAM_BYTES);
 
+interface Datagram {
+  bytes: Uint8Array;
+  sender: UdpEndpoint;
+}
+
 export interface UdpAccess {
   open: OpenUdpPort;
   permits(port: number, direction: PortDirection): boolean;
@@ -24,7 +29,7 @@ export interface UdpAccess {
 export function udpServices({ open, permits }: UdpAccess, console: ScriptConsole) {
   const warn = (text: string) => console.add({ kind: 'warning', text });
   const udp = open(warn);
-  const inboxes = new Map<number, { bytes: Uint8Array; sender: UdpEndpoint }[]>();
+  const inboxes = new Map<number, Datagram[]>();
   const outbox: { host: string; port: number; data: string }[] = [];
   let received = 0;
 
@@ -37,7 +42,7 @@ export function udpServices({ open, permits }: UdpAccess, console: ScriptConsole
   function inboxOf(port: number) {
     const known = inboxes.get(port);
     if (known) return known;
-    const inbox: NonNullable<typeof known> = [];
+    const inbox: Datagram[] = [];
     inboxes.set(port, inbox);
     udp
       .listen(port, (bytes, sender) => {

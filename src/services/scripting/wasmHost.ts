@@ -10,7 +10,7 @@ import {
 
 /** The C functions themselves: wasmoon's wrappers for them take ten times as long. */
 interface LuaModule {
-  HEAPU8: Uint8Array;
+  HEAPU8: Uint8Array<ArrayBuffer>;
   HEAPU32: Uint32Array;
   addFunction(callback: (...args: number[]) => number, signature: string): number;
   removeFunction(pointer: number): void;

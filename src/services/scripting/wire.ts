@@ -8,12 +8,7 @@ const [NIL, FALSE, TRUE, NUMBER, STRING, LIST, RECORD] = [0, 1, 2, 3, 4, 5, 6];
 export type Bytes = string;
 
 export type LuaValue =
-  | undefined
-  | boolean
-  | number
-  | Bytes
-  | readonly LuaValue[]
-  | { readonly [key: string]: LuaValue };
+  undefined | boolean | number | Bytes | readonly LuaValue[] | { readonly [key: string]: LuaValue };
 
 export const bytesOf = (text: string): Bytes => Buffer.from(text).toString('latin1');
 export const textOf = (bytes: Bytes): string => Buffer.from(bytes, 'latin1').toString();
@@ -34,7 +29,7 @@ export function writeValue(mailbox: Mailbox, at: number, value: LuaValue): numbe
     if (value.length > MAX_STRING_BYTES) throw new Error('a string holds at most 1 MiB');
     bytes[at] = STRING;
     view.setUint32(at + 1, value.length, true);
-    return at + 5 + bytes.write(value, at + 5, 'latin1');
+    return at + 5 + bytes.write(value, at + 5, value.length, 'latin1');
   }
   const items: LuaValue[] = Array.isArray(value) ? value : Object.entries(value).flat();
   bytes[at] = Array.isArray(value) ? LIST : RECORD;

@@ -7,7 +7,8 @@ export const QUOTA_BYTES = 4_000_000;
 const MOST_FILES = 100;
 const SAVE_DELAY_MS = 500;
 
-export const overQuota = () => new Refusal(`the files would pass their ${QUOTA_BYTES / 1e6} MB quota`);
+export const overQuota = () =>
+  new Refusal(`the files would pass their ${QUOTA_BYTES / 1e6} MB quota`);
 
 export interface Disk extends Pick<Folder, 'replace' | 'append'> {
   /** The one name under which the file is kept. Throws if the disk's own rules refuse it. */

@@ -39,7 +39,9 @@ export function fileServices(files: DataFiles, console: ScriptConsole): Services
       const [bytes, start] = [read(name), at as number];
       if (start >= bytes.length) return [];
       const lineEnd = () => bytes.indexOf('\n', start) + 1 || undefined;
-      return [bytes.slice(start, typeof count === 'number' ? start + Math.max(count, 0) : lineEnd())];
+      return [
+        bytes.slice(start, typeof count === 'number' ? start + Math.max(count, 0) : lineEnd()),
+      ];
     },
 
     /** At `at`, or without it at the end. */

@@ -2,7 +2,7 @@ import { existsSync, mkdirSync, readdirSync, renameSync, rmSync, writeFileSync }
 import { join, resolve } from 'node:path';
 import { FILES } from '../../src/services/airport/scenery/format';
 
-export type SceneryFiles = Map<string, string | NodeJS.ArrayBufferView>;
+export type SceneryFiles = Map<string, Buffer>;
 
 /** The whole folder is replaced, so one that holds anything else is refused. */
 export function checkReplaceable(dir: string): void {

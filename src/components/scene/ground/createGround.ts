@@ -1,8 +1,12 @@
-import { vec3, vec4 } from 'three/tsl';
-import { PlaneGeometry, type Mesh, type Texture } from 'three/webgpu';
+import { NoColorSpace, SRGBColorSpace, type Mesh, type Texture } from 'three/webgpu';
+import { FILES } from '../../../services/airport/scenery/format';
+import { loadScenery } from '../../../services/airport/scenery/loadScenery';
 import type { Environment } from '../Environment';
-import { createMesh } from '../materials';
-import { shadeSurface } from '../surface';
+import { createBoxes } from './boxes';
+import { createLamps } from './lamps';
+import { createTerrain } from './terrain';
+import { loadTexture, repeating } from './textures';
+import { createTrees } from './trees';
 
 /** The scene adds the meshes, and disposes of them and of the textures. */
 export interface Ground {
@@ -11,9 +15,27 @@ export interface Ground {
 }
 
 export async function createGround(env: Environment): Promise<Ground> {
-  const geometry = new PlaneGeometry(120_000, 120_000, 40, 40)
-    .rotateX(-Math.PI / 2)
-    .translate(0, 29, 0);
-  const color = vec4(shadeSurface(env, { albedo: vec3(0.1, 0.105, 0.05) }), 1);
-  return { meshes: [createMesh(geometry, { color })], textures: [] };
+  const scenery = await loadScenery();
+  const { tiles, readFile } = scenery;
+  const tilePictures = (file: (tileName: string) => string) =>
+    Promise.all(tiles.map(({ name }) => loadTexture(readFile(file(name)), SRGBColorSpace)));
+  const [colours, masks, grain, facades, crowns, boxes, trees, lamps] = await Promise.all([
+    tilePictures(FILES.colour),
+    tilePictures(FILES.mask),
+    loadTexture(readFile(FILES.grain), NoColorSpace).then(repeating),
+    loadTexture(readFile(FILES.facades), NoColorSpace).then(repeating),
+    loadTexture(readFile(FILES.crowns), NoColorSpace),
+    readFile(FILES.boxes),
+    readFile(FILES.trees),
+    readFile(FILES.lamps),
+  ]);
+  return {
+    meshes: [
+      createBoxes(env, boxes, { facades, grain }),
+      ...createTerrain(env, scenery, { colours, masks, grain }),
+      createTrees(env, trees, crowns),
+      createLamps(env, lamps),
+    ],
+    textures: [...colours, ...masks, grain, facades, crowns],
+  };
 }

@@ -27,6 +27,12 @@ export const FILES = {
   vertices: 'terrain-vertices.bin',
   triangles: 'terrain-triangles.bin',
   neighbours: 'terrain-neighbours.bin',
+  boxes: 'boxes.bin',
+  trees: 'trees.bin',
+  lamps: 'lamps.bin',
+  grain: 'grain.webp',
+  facades: 'facades.png',
+  crowns: 'crowns.png',
   colour: (tileName: string) => `${tileName}-colour.webp`,
   mask: (tileName: string) => `${tileName}-mask.jpg`,
 };
@@ -48,3 +54,16 @@ export const LEVEL_AIRFIELD: Bounds = { minXM: -1020, maxXM: 3750, minYM: -1920,
 
 export const contains = (bounds: Bounds, xM: number, yM: number): boolean =>
   xM >= bounds.minXM && xM <= bounds.maxXM && yM >= bounds.minYM && yM <= bounds.maxYM;
+
+/** A mask's red is water, its green built-up land, and its blue lamplight as a share of this. */
+export const FULL_LAMPLIGHT_LUX = 60;
+
+/** In the order of their pictures in `FILES.crowns`. */
+export const TREE_KINDS = ['bare', 'slender', 'leafy', 'conifer'] as const;
+export type TreeKind = (typeof TREE_KINDS)[number];
+
+/** `FILES.facades` is this many windows wide and high. */
+export const FACADE_WINDOWS = 32;
+
+/** Boxes, trees and lamps are records of 16-bit integers, in this many groups of four. */
+export const RECORD_GROUPS = { boxes: 4, trees: 2, lamps: 2 };

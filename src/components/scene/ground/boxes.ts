@@ -1,0 +1,123 @@
+import {
+  attribute,
+  cos,
+  exp,
+  mix,
+  positionGeometry,
+  sin,
+  smoothstep,
+  step,
+  texture,
+  varying,
+  vec2,
+  vec3,
+  vec4,
+} from 'three/tsl';
+import {
+  DoubleSide,
+  Float32BufferAttribute,
+  InstancedBufferGeometry,
+  type Mesh,
+  type Texture,
+} from 'three/webgpu';
+import { FACADE_WINDOWS, RECORD_GROUPS } from '../../../services/airport/scenery/format';
+import type { Environment, Float, Vec3 } from '../Environment';
+import { createMesh, toClip } from '../materials';
+import { shadeSurface } from '../surface';
+import { LAMPLIGHT_TINT } from './lamps';
+import { instancesFrom, linearColour, scenePositionM } from './records';
+
+const WINDOW_M = vec2(3.4, 3.3);
+const GLASS_ALBEDO = vec3(0.035, 0.045, 0.055);
+const LIT_WINDOW_CD_M2 = vec3(2.6, 2, 1.3);
+const ROOF_GRAIN_M = 170;
+/** The share of the sunlight on the ground that comes back onto a wall. */
+const GROUND_BOUNCE = 0.16;
+
+/** The three faces that meet at the corner (1, 1, 1) of a cube. */
+function threeFaces(): InstancedBufferGeometry {
+  const square = [
+    [1, -1, -1],
+    [1, 1, -1],
+    [1, -1, 1],
+    [1, 1, 1],
+  ];
+  const onEachAxis = (corners: number[][]) =>
+    [0, 1, 2].flatMap((axis) =>
+      corners.flatMap((corner) => corner.map((_, i) => corner[(i + 3 - axis) % 3])),
+    );
+  const geometry = new InstancedBufferGeometry();
+  geometry.setIndex([0, 4, 8].flatMap((first) => [0, 1, 2, 2, 1, 3].map((i) => first + i)));
+  geometry.setAttribute('position', new Float32BufferAttribute(onEachAxis(square), 3));
+  geometry.setAttribute(
+    'face',
+    new Float32BufferAttribute(onEachAxis(square.map(() => [1, 0, 0])), 3),
+  );
+  return geometry;
+}
+
+/** From a box's own axes (right, up, back) to the scene's. */
+const turned = (local: Vec3, yawRad: Float): Vec3 =>
+  vec3(
+    local.x.mul(cos(yawRad)).sub(local.z.mul(sin(yawRad))),
+    local.y,
+    local.x.mul(sin(yawRad)).add(local.z.mul(cos(yawRad))),
+  );
+
+/** Buildings and vehicles. A box shows three faces at most, so three are drawn, turned to the eye. */
+export function createBoxes(
+  env: Environment,
+  file: ArrayBuffer,
+  pictures: { facades: Texture; grain: Texture },
+): Mesh {
+  const geometry = threeFaces();
+  const [place, size, wall, roof] = instancesFrom(geometry, file, RECORD_GROUPS.boxes);
+  const yawRad = place.w.div(1000);
+  const halfM = size.yzx.mul(0.05);
+  const centreM = scenePositionM(place).add(vec3(0, halfM.y, 0));
+  const towardEye = step(vec3(0), turned(env.eyeM.sub(centreM), yawRad.negate()))
+    .mul(2)
+    .sub(1);
+  const localM = positionGeometry.mul(towardEye).mul(halfM);
+  const cornerM = centreM.add(turned(localM, yawRad));
+  const face = attribute<'vec3'>('face', 'vec3');
+
+  const seed = roof.w;
+  const aboveBaseM = localM.y.add(halfM.y);
+  const bays = vec2(localM.dot(face.zyx), aboveBaseM)
+    .div(WINDOW_M)
+    .add(vec2(seed, seed.mul(0.37).floor()));
+  const windows = texture(pictures.facades, varying(bays.div(FACADE_WINDOWS)));
+  const grain = texture(
+    pictures.grain,
+    varying(localM.xz.div(ROOF_GRAIN_M).add(seed.mul(0.137))),
+  ).g;
+
+  const isWall = varying(face.y.oneMinus());
+  const heightM = varying(aboveBaseM);
+  // Sheds have windows on the ground floor alone.
+  const glazing = varying(size.w.div(100)).mul(isWall);
+  const glazed = smoothstep(0.1, 0.2, glazing)
+    .mul(step(heightM, glazing.pow(4).mul(2000)))
+    .mul(glazing.add(0.3).min(1));
+  const paint = varying(linearColour(mix(wall, roof, face.y))).mul(grain.sub(0.5).mul(1.1).add(1));
+  const albedo = mix(paint, GLASS_ALBEDO, windows.r.mul(glazed));
+
+  const lampLux = varying(wall.w)
+    .mul(mix(0.03, exp(heightM.div(-6)), isWall))
+    .mul(env.cityLights);
+  const bouncedLux = env.sunOnGroundLux.mul(
+    env.sunDirection.y.max(0).mul(isWall).mul(GROUND_BOUNCE),
+  );
+  const nearbyLux = LAMPLIGHT_TINT.mul(lampLux).add(bouncedLux);
+  const litWindows = LIT_WINDOW_CD_M2.mul(windows.g.mul(glazed).mul(env.cityLights));
+  const color = shadeSurface(env, {
+    albedo,
+    normal: varying(turned(face.mul(towardEye), yawRad)),
+    positionM: varying(cornerM),
+    glowCdM2: albedo.mul(nearbyLux).div(Math.PI).add(litWindows),
+  });
+  const mesh = createMesh(geometry, { color: vec4(color, 1), vertex: toClip(cornerM) });
+  Object.assign(mesh.material, { side: DoubleSide });
+  return mesh;
+}

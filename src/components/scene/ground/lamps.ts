@@ -1,0 +1,24 @@
+import { float, vec3 } from 'three/tsl';
+import type { Mesh } from 'three/webgpu';
+import { RECORD_GROUPS } from '../../../services/airport/scenery/format';
+import type { Environment } from '../Environment';
+import { createLightSprites } from '../lightSprites';
+import { instancedQuads } from '../materials';
+import { instancesFrom, linearColour, scenePositionM } from './records';
+
+/** The city's mix of sodium and warm white lamps, at a luminance of 1. */
+export const LAMPLIGHT_TINT = vec3(1.45, 0.92, 0.45);
+
+/** The brightest lamps, as points. The rest show only as the light that they throw on the ground. */
+export function createLamps(env: Environment, file: ArrayBuffer): Mesh {
+  const geometry = instancedQuads({});
+  const [place, look] = instancesFrom(geometry, file, RECORD_GROUPS.lamps);
+  return createLightSprites(env, geometry, {
+    positionM: scenePositionM(place),
+    candela: place.w.mul(env.cityLights),
+    color: linearColour(look),
+    emphasis: float(1.1),
+    halo: float(0.3),
+    crowd: float(1),
+  });
+}

@@ -1,0 +1,1 @@
+export const decodeImage = (file: ArrayBuffer) => createImageBitmap(new Blob([file]));

@@ -1,0 +1,90 @@
+import sharp from 'sharp';
+import type { GroundElevation } from '../../src/services/airport/runway';
+import { FILES, TREE_KINDS, type Manifest } from '../../src/services/airport/scenery/format';
+import { wrapRad } from '../../src/utils/math';
+import type { Solids } from './generate/chooseSolids';
+import type { Box } from './generate/plan';
+import { cellRandom } from './generate/noise';
+import { rectangle } from './geometry';
+import type { buildTerrain } from './terrain';
+import { colourGrid, maskGrid, type Grid, type TilePictures } from './tiles';
+
+type File = [name: string, content: Buffer];
+
+export const bytesOf = ({ buffer, byteOffset, byteLength }: ArrayBufferView): Buffer =>
+  Buffer.from(buffer, byteOffset, byteLength);
+
+export const encodeTerrain = (
+  { terrain, tiles }: ReturnType<typeof buildTerrain>,
+  about: Omit<Manifest, 'tiles'>,
+): File[] => [
+  [FILES.manifest, Buffer.from(JSON.stringify({ ...about, tiles }, null, 2))],
+  [FILES.vertices, bytesOf(terrain.vertices)],
+  [FILES.triangles, bytesOf(terrain.triangles)],
+  [FILES.neighbours, bytesOf(terrain.neighbours)],
+];
+
+const picture = (pixels: Uint8ClampedArray, { columns, rows }: Grid) =>
+  sharp(pixels, { raw: { width: columns, height: rows, channels: 4 } }).removeAlpha();
+
+export const encodeTile = async ({ tile, colour, mask }: TilePictures): Promise<File[]> => [
+  [
+    FILES.colour(tile.name),
+    await picture(colour, colourGrid(tile)).webp({ quality: 68, effort: 3 }).toBuffer(),
+  ],
+  // Lossy WebP halves the resolution of colour, which would smear the mask's channels together.
+  [
+    FILES.mask(tile.name),
+    await picture(mask, maskGrid(tile))
+      .jpeg({ quality: 72, chromaSubsampling: '4:4:4' })
+      .toBuffer(),
+  ],
+];
+
+const records = (rows: number[][]) => bytesOf(Int16Array.from(rows.flat(), Math.round));
+const decimetres = (...metres: number[]) => metres.map((each) => 10 * each);
+
+/** docs/scenery.md lays the records out. */
+export function encodeSolids({ boxes, trees, lamps }: Solids, groundM: GroundElevation): File[] {
+  const boxRecord = (box: Box, index: number) => {
+    const topAltM = groundM(...box.at) + (box.raisedM ?? 0) + box.heightM;
+    // On a slope the walls reach down to the lowest corner.
+    const baseAltM = box.raisedM
+      ? topAltM - box.heightM
+      : Math.min(...rectangle(box, box.lengthM, box.widthM).map((at) => groundM(...at)));
+    return [
+      ...[...box.at, 10 * baseAltM, 1000 * wrapRad(box.yawRad)],
+      ...[...decimetres(box.lengthM, box.widthM, topAltM - baseAltM), 100 * box.glazing],
+      ...[...box.wall, 1 + 7 * cellRandom(index, 0) ** 3],
+      ...[...box.roof, index % 1000],
+    ];
+  };
+  // Trees are blended, so they are drawn from the far end of the view.
+  const farthestFirst = [...trees].sort((a, b) => b.at[0] - a.at[0]);
+  return [
+    [FILES.boxes, records(boxes.map(boxRecord))],
+    [
+      FILES.trees,
+      records(
+        farthestFirst.map(({ at, heightM, colour, kind }) => [
+          ...at,
+          ...decimetres(groundM(...at), heightM),
+          ...colour,
+          TREE_KINDS.indexOf(kind),
+        ]),
+      ),
+    ],
+    [
+      FILES.lamps,
+      records(
+        lamps.map(({ at, heightM, candela, colour }) => [
+          ...at,
+          10 * (groundM(...at) + heightM),
+          candela,
+          ...colour,
+          0,
+        ]),
+      ),
+    ],
+  ];
+}

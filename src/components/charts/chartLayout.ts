@@ -93,7 +93,7 @@ export function layChart(
   const yScale = fitScale(
     chart.y,
     points.map(({ y }) => y),
-  ).nice(yCount);
+  ).nice(2 * yCount);
   const xScale = fitScale(
     chart.x,
     points.map(({ x }) => x),

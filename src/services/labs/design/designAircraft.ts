@@ -10,7 +10,7 @@ import type { Propeller } from '../propeller/propellerDesign';
 import { areaM2Of, aspectRatioOf, type Wing, type WingResults } from '../wing/wing';
 import { thrustMapOf } from './thrustMap';
 
-export interface DesignParts {
+interface DesignParts {
   wing: Wing;
   engine: Engine | JetCycle;
   /** In place of the engine's own. */

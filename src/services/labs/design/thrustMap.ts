@@ -1,5 +1,6 @@
+import { messageOf } from '../../../utils/errors';
 import type { ThrustMap } from '../../flight/aircraft';
-import { unlessFaulty } from '../designFault';
+import { DesignFault, unlessFaulty } from '../designFault';
 import type { Engine, EngineType } from '../engine/engineDesign';
 import { ENVELOPES, powerplantOf, type Powerplant } from '../engine/engineMap';
 import { GasTurbine } from '../jet/GasTurbine';
@@ -24,8 +25,7 @@ function jetPowerplant(jet: JetCycle): Powerplant {
   return (condition) => turbine.at(condition).performance;
 }
 
-/** Full-throttle thrust as the labs compute it, and none where the engine cannot run. */
-export function thrustMapOf(engine: Engine | JetCycle, propeller?: Propeller): ThrustMap {
+function mapThrust(engine: Engine | JetCycle, propeller?: Propeller): ThrustMap {
   const isJet = 'stages' in engine;
   const type = isJet ? (engine.stages.fan ? 'turbofan' : 'turbojet') : engine.type;
   const powerplant = isJet ? jetPowerplant(engine) : powerplantOf(engine, propeller);
@@ -35,4 +35,13 @@ export function thrustMapOf(engine: Engine | JetCycle, propeller?: Propeller): T
     machs.map((mach) => unlessFaulty(() => powerplant({ altM, mach }).thrustN) ?? 0),
   );
   return { kind: 'map', altM: altitudesM, mach: machs, thrustN, lagS: LAG_S[type] };
+}
+
+/** Full-throttle thrust as the labs compute it, and none where the engine cannot run. */
+export function thrustMapOf(engine: Engine | JetCycle, propeller?: Propeller): ThrustMap {
+  try {
+    return mapThrust(engine, propeller);
+  } catch (error) {
+    throw new DesignFault(`“${engine.name}” does not run. ${messageOf(error)}`);
+  }
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { N_PER_LBF, W_PER_HP } from '../../../utils/units';
+import { M_PER_FT, N_PER_LBF, W_PER_HP } from '../../../utils/units';
 import { designFields } from '../designRecord';
 import { rotorFields } from '../propeller/propellerDesign';
 
@@ -80,14 +80,14 @@ export const DEFAULT_PARAMS: EngineParams = {
   piston: {
     powerW: 285 * W_PER_HP,
     compressionRatio: 8.5,
-    propeller: { blades: 3, diameterM: 1.95, rpm: 2700 },
+    propeller: { blades: 3, diameterM: 6.4 * M_PER_FT, rpm: 2700 },
   },
   turboprop: {
     powerW: 550 * W_PER_HP,
     pressureRatio: 7,
     turbineInletK: 1250,
     efficiency: 0.85,
-    propeller: { blades: 4, diameterM: 2.3, rpm: 2200 },
+    propeller: { blades: 4, diameterM: 7.5 * M_PER_FT, rpm: 2200 },
   },
   turbojet: { thrustN: 1000 * N_PER_LBF, pressureRatio: 7, turbineInletK: 1200, efficiency: 0.85 },
   turbofan: {
@@ -101,7 +101,7 @@ export const DEFAULT_PARAMS: EngineParams = {
   electric: {
     powerW: 285 * W_PER_HP,
     efficiency: 0.93,
-    propeller: { blades: 3, diameterM: 1.95, rpm: 2500 },
+    propeller: { blades: 3, diameterM: 6.4 * M_PER_FT, rpm: 2500 },
   },
   rocket: { thrustN: 1000 * N_PER_LBF, propellant: 'kerosene', chamberPa: 5e6, areaRatio: 10 },
 };

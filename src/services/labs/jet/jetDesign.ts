@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { KG_PER_LB } from '../../../utils/units';
 import { designFields } from '../designRecord';
 
 const between = (min: number, max: number) => z.number().min(min).max(max);
@@ -78,7 +79,7 @@ export const DEFAULT_FAN: Fan = {
 /** A turbofan for a very light jet. */
 export const DEFAULT_JET: JetInput = {
   stages: {
-    airflowKgS: 12,
+    airflowKgS: 28 * KG_PER_LB,
     inletRecovery: 0.99,
     fan: DEFAULT_FAN,
     compressorRatio: 7,

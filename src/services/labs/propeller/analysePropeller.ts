@@ -5,7 +5,7 @@ import type { CurvePoint, PropellerInput } from './propellerDesign';
 import { Rotor, type RotorLoad } from './Rotor';
 
 const STEPS = [0.01, 0.02, 0.05, 0.1, 0.2, 0.5];
-const USUAL_POINTS = 55;
+const USUAL_POINTS = 70;
 const MAX_POINTS = 150;
 
 export interface PropellerAnalysis {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { M_PER_FT } from '../../../utils/units';
 import { designFields } from '../designRecord';
 
 export const MIN_SECTIONS = 2;
@@ -56,7 +57,7 @@ export type Propeller = z.infer<typeof propellerSchema>;
 /** For a light twin. The blade's helix advances 0.9 diameters a turn. */
 export const DEFAULT_PROPELLER: PropellerInput = {
   blades: 3,
-  diameterM: 1.95,
+  diameterM: 6.4 * M_PER_FT,
   rpm: 2500,
   sections: [
     { r: 0.2, chord: 0.1, pitchDeg: 55 },

@@ -1,6 +1,5 @@
 import {
   asin,
-  atan,
   attribute,
   exp,
   float,
@@ -83,7 +82,9 @@ const [place, tint, beam, role, look] = ['place', 'tint', 'beam', 'role', 'look'
 );
 
 function beamShare(toEye: Vec3, elevationRad: Float): Float {
-  const offAxis = vec2(atan(toEye.x, toEye.z), elevationRad).sub(beam.xy).div(beam.zw);
+  // Not atan, which some WebGPU drivers get wrong for a lamp dead ahead of the eye.
+  const bearingRad = asin(toEye.x).add(step(toEye.z, 0).mul(Math.PI));
+  const offAxis = vec2(bearingRad, elevationRad).sub(beam.xy).div(beam.zw);
   const rimsSquared = offAxis.dot(offAxis);
   const main = exp(rimsSquared.pow2().mul(-BEAM.falloff)).mul(BEAM.peak);
   const spill = exp(rimsSquared.mul(-0.12)).mul(BEAM.spill);

@@ -36,7 +36,7 @@ function toneMap(exposed: Vec3): Vec3 {
 
 /** The last pass: from high dynamic range to the screen, dithered so that fog shows no bands. */
 export function createDisplay(exposed: Texture): QuadMesh {
-  const contrasty = texture(exposed).rgb.max(0).div(MID_GREY).pow(vec3(CONTRAST)).mul(MID_GREY);
+  const contrasty = texture(exposed).rgb.max(1e-6).div(MID_GREY).pow(vec3(CONTRAST)).mul(MID_GREY);
   const encoded = sRGBTransferOETF(toneMap(contrasty)) as Vec3;
   const dither = interleavedGradientNoise(screenCoordinate).sub(0.5).div(255);
   const material = new NodeMaterial();

@@ -10,8 +10,8 @@ const CANDELA = 170_000;
 const HALF_WIDTH_RAD = 9 * RAD_PER_DEG;
 const COLOR = vec3(1.12, 0.98, 0.8);
 /** The lamps are on the wings, so their beams cross the line of sight only from here on. */
-const BEAM_ENTRY_M = 25;
-const BACKSCATTER_PER_SR = 0.0012;
+const BEAM_ENTRY_M = 60;
+const BACKSCATTER_PER_SR = 0.004;
 
 function candelaToward(env: Environment, direction: Vec3): Vec3 {
   const offAxisSquared = direction

@@ -58,7 +58,7 @@ export function appearance(env: Environment, lamps: Lamps) {
   const peak = justSeen
     .mul(seen.pow(mix(0.38, 0.45, fogginess)))
     .mul(lamps.emphasis)
-    .min(5)
+    .min(7)
     .mul(gate);
   return { ray, fogginess, seen, gate, justSeen, peak };
 }

@@ -25,8 +25,8 @@ import { shadeSurface } from './surface';
 
 /** Linear reflectance, then how strongly joints and patches show. */
 const FINISHES: Record<Finish, number[]> = {
-  runway: [0.2, 0.195, 0.185, 1],
-  shoulder: [0.105, 0.103, 0.1, 0.35],
+  runway: [0.165, 0.162, 0.155, 1],
+  shoulder: [0.09, 0.089, 0.087, 0.35],
   taxiway: [0.19, 0.183, 0.17, 0.6],
   apron: [0.27, 0.26, 0.24, 0.7],
   gravel: [0.2, 0.18, 0.145, 0],
@@ -49,7 +49,7 @@ const coverage = (at: Vec2, half: Vec2, footprint: Vec2): Vec2 =>
 function slabShade(env: Environment, placeM: Vec2): Float {
   const slab = placeM.div(SLAB_M);
   const footprint = fwidth(slab).max(1e-5);
-  const joint = coverage(slab.add(0.5).fract().sub(0.5), vec2(0.005), footprint);
+  const joint = coverage(slab.add(0.5).fract().sub(0.5), vec2(0.003), footprint);
   // Once slabs are smaller than a pixel, only the long paving lanes still differ.
   const resolved = smoothstep(0.25, 0.9, footprint).oneMinus();
   const toneOf = (cell: Vec2) =>
@@ -114,7 +114,7 @@ export function createPavement(env: Environment): Mesh {
 
   // Each quad grows by a pixel's footprint, so that a strip thinner than a pixel is not skipped.
   const toCornerM = inScene(placeOf(positionGeometry.xy.mul(halfM))).sub(env.eyeM);
-  const heightM = toCornerM.y.negate().max(0.5);
+  const heightM = env.eyeM.y.sub(inScene(vec2(env.eyeM.z.negate(), 0)).y).max(1);
   const pixelM = toCornerM.length().div(env.focalPt.mul(env.pixelsPerPt));
   const sight = vec2(toCornerM.z.negate(), toCornerM.x).div(heightM);
   const stretch = vec2(sight.dot(along), sight.dot(across)).abs().add(1);

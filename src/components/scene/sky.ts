@@ -48,7 +48,9 @@ function cirrusCdM2(env: Environment, direction: Vec3, skyCdM2: Vec3): Vec3 {
 /** One star in each few square degrees, mostly faint. */
 function starsCdM2(env: Environment, direction: Vec3): Vec3 {
   const cellRad = 0.022;
-  const place = vec2(atan(direction.x, direction.z.negate()), direction.y).div(cellRad).add(200);
+  const place = vec2(atan(direction.x.add(1e-6), direction.z.negate()), direction.y)
+    .div(cellRad)
+    .add(200);
   const cell = place.floor();
   const seed = cell.x.add(cell.y.mul(419));
   const centre = vec2(hash(seed), hash(seed.add(200_003)))

@@ -6,7 +6,7 @@ export const LIGHT_COLORS = {
   white: [1, 0.86, 0.64],
   flash: [0.8, 0.9, 1],
   yellow: [1, 0.55, 0.03],
-  red: [1, 0.05, 0.028],
+  red: [1, 0.07, 0.04],
   green: [0.02, 1, 0.32],
   blue: [0.06, 0.18, 1],
 } as const satisfies Record<string, Rgb>;

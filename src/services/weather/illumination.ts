@@ -36,7 +36,7 @@ const FOG_ALBEDO = 0.72;
 /** The two-stream share of light that passes droplets with an asymmetry of 0.85. */
 const diffusePassed = (opticalDepth: number) => 1 / (1 + 0.1125 * opticalDepth);
 
-/** Droplets mix the low sun's orange with the sky's blue, and the eye discounts what is left. */
+/** The eye discounts much of the colour of the light that it stands in. */
 const greyed = (rgb: Rgb, share: number): Rgb => mapRgb((i) => lerp(rgb[i], luminance(rgb), share));
 
 // The eye adapts only in part, so dusk and night must stay darker on screen than day.
@@ -75,7 +75,7 @@ export function illuminate(air: Air): Illumination {
     daylight,
     sunOnFogLux: directLux(hazeDepth),
     sunOnGroundLux,
-    diffuseLux: mapRgb((i) => groundLux[i] - sunOnGroundLux[i] * sunUp),
+    diffuseLux: greyed(addRgb(groundLux, scaleRgb(sunOnGroundLux, -sunUp)), 0.4),
     murk: smoothstep(0.1, 2, hazeDepth),
     murkCdM2: glowCdM2(totalLux(hazeDepth)),
     fogCdM2,

@@ -1,1 +1,3 @@
-export const scenarioSlices = [] as const;
+import { scenarioRuns } from './scenarioRuns';
+
+export const scenarioSlices = [scenarioRuns] as const;

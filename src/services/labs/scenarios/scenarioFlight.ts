@@ -23,14 +23,16 @@ const SCENARIOS: Record<ScenarioName, Scenario> = {
 
 /** What flies a scenario. */
 export interface Entrant {
+  name: string;
   /** Starts the flight as its aircraft, or throws why it cannot. */
   enter(flight: Flight, startFor: (aircraft: Aircraft) => Start, conditions: SimConditions): void;
   /** Throws if the flight is no longer the entrant's. */
   check?(): void;
-  leave?(): Promise<void>;
+  leave?(): void;
 }
 
 export const aircraftEntrant = (aircraft: Aircraft): Entrant => ({
+  name: aircraft.name,
   enter: (flight, startFor) => flight.start(startFor(aircraft), aircraft),
 });
 
@@ -72,6 +74,10 @@ export class ScenarioFlight {
   flyUntil(timeS: number): ScenarioResult | undefined {
     while (!this.result && this.timeS < timeS) this.cycle();
     return this.result;
+  }
+
+  close(): void {
+    this.entrant.leave?.();
   }
 
   private cycle(): void {

@@ -8,6 +8,8 @@ const LEAD_IN_S = 3;
 export const ICE_BUILD_UP_S = 60;
 /** The stall is plain once the angle of attack is this far past that of the most lift. */
 const BREAK_RAD = 4 * RAD_PER_DEG;
+/** An aircraft whose elevator cannot stall it only sinks. */
+const MUSHING_ALT_M = TEST_ALT_M - 100;
 const RECOVERY_OVER_STALL = 1.3;
 const CLIMB_AWAY_S = 8;
 
@@ -20,13 +22,12 @@ function oneGSpeedMs({ iasMs, normalG, axialG, alphaRad }: FlightState): number 
 function* stallAndRecover(pilot: TestPilot, figures: Figures): Manoeuvre {
   const { state } = pilot.flight;
   const peak = { speedMs: Infinity, alphaRad: Infinity, altM: state.altM };
-  while (state.alphaRad < peak.alphaRad + BREAK_RAD) {
+  while (state.alphaRad < peak.alphaRad + BREAK_RAD && state.altM > MUSHING_ALT_M) {
     pilot.setPower(0);
     pilot.holdAltitudeIntoStall(TEST_ALT_M);
     pilot.keepStraight();
     yield;
-    if (!state.stallWarning) continue;
-    figures.warningSpeedMs ??= state.iasMs;
+    if (state.stallWarning) figures.warningSpeedMs ??= state.iasMs;
     if (oneGSpeedMs(state) < peak.speedMs) {
       peak.speedMs = oneGSpeedMs(state);
       peak.alphaRad = state.alphaRad;

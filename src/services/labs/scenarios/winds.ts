@@ -5,16 +5,18 @@ export const GUSTS = { windKt: 20, gustKt: 15, lastS: 60 } as const;
 export const CROSSWIND_KT = 15;
 
 const GUSTS_ALT_M = 1000 * M_PER_FT;
+/** As a multiple of the approach speed. */
+const GUSTS_SPEED = 1.4;
 /** The crab is read here, before the autopilot starts to take it out. */
 const CRAB_HEIGHT_M = 50 * M_PER_FT;
 
 export const gusts: Scenario = {
-  start: levelAt(1.4, GUSTS_ALT_M),
+  start: levelAt(GUSTS_SPEED, GUSTS_ALT_M),
   wind: windFrom(0, GUSTS.windKt, GUSTS.gustKt),
   limitS: Infinity,
   *fly(pilot, figures) {
     const { state } = pilot.flight;
-    const speedMs = 1.4 * pilot.approachSpeedMs;
+    const speedMs = GUSTS_SPEED * pilot.approachSpeedMs;
     while (state.timeS < GUSTS.lastS) {
       pilot.holdAltitude(GUSTS_ALT_M);
       pilot.holdSpeedWithPower(speedMs);

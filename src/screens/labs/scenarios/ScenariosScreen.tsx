@@ -43,7 +43,7 @@ export function ScenariosScreen() {
   const setUp = (
     <View style={styles.setUp}>
       <ErrorText message={error} />
-      <Choice label="Scenario" options={OPTIONS} value={scenario} onChange={setScenario} />
+      <Choice<ScenarioName> label="Scenario" options={OPTIONS} value={scenario} onChange={setScenario} />
       <Text tone="muted">{describeScenario(scenario, units)}</Text>
       <Slider
         label="Time factor"

@@ -57,7 +57,8 @@ export class ScenarioFlight {
     if (scenario.autoland) flight.engageAutopilot();
     entrant.enter(flight, scenario.start, conditions);
     const pilot = new TestPilot(flight);
-    if (!scenario.autoland) flight.attach({ role: 'scenario', control: () => pilot.moveSurfaces() });
+    if (!scenario.autoland)
+      flight.attach({ role: 'scenario', control: () => pilot.moveSurfaces() });
     this.recorder = new Recorder(flight);
     this.manoeuvre = scenario.fly(pilot, this.figures);
   }

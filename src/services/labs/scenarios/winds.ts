@@ -24,7 +24,10 @@ export const gusts: Scenario = {
       figures.mostG = Math.max(figures.mostG ?? 1, state.normalG);
       figures.leastG = Math.min(figures.leastG ?? 1, state.normalG);
       figures.speedErrorMs = Math.max(figures.speedErrorMs ?? 0, Math.abs(state.iasMs - speedMs));
-      figures.heightErrorM = Math.max(figures.heightErrorM ?? 0, Math.abs(state.altM - GUSTS_ALT_M));
+      figures.heightErrorM = Math.max(
+        figures.heightErrorM ?? 0,
+        Math.abs(state.altM - GUSTS_ALT_M),
+      );
     }
   },
 };

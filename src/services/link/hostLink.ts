@@ -16,6 +16,8 @@ const MAX_DATAGRAM_BYTES = 2048;
 /** ArduPilot sends about 600 a second, and a cockpit display subscribes in one burst. */
 const MAX_DATAGRAMS_PER_S = 2000;
 const MAX_BURST = 1000;
+/** A longer datagram counts as several. */
+const BYTES_PER_DATAGRAM = 512;
 
 export interface LinkTraffic {
   sent: number;
@@ -109,7 +111,7 @@ export class HostLink implements FormatContext {
     if (sender.address !== this.host.address) return `it came from ${sender.address}`;
     if (bytes.length > MAX_DATAGRAM_BYTES) return `over ${MAX_DATAGRAM_BYTES} bytes`;
     if (this.allowance < 1) return `over ${MAX_DATAGRAMS_PER_S} datagrams a second`;
-    this.allowance--;
+    this.allowance -= Math.max(bytes.length / BYTES_PER_DATAGRAM, 1);
     return undefined;
   }
 

@@ -1,6 +1,6 @@
 import { Buffer } from 'buffer';
 import { VARIABLES } from '../flight/variables';
-import { quoted, type Format, type FormatContext } from './format';
+import { asciiOf, quoted, type Format, type FormatContext } from './format';
 import {
   BOTH_THROTTLES,
   isWritable,
@@ -24,7 +24,7 @@ const WRITABLE = new Map(JSON_VARIABLES.filter(isWritable).map((one) => [one.nam
 
 function parse(bytes: Uint8Array): unknown {
   try {
-    return JSON.parse(Buffer.from(bytes).toString());
+    return JSON.parse(asciiOf(bytes));
   } catch {
     return undefined;
   }

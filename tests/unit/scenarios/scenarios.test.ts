@@ -2,8 +2,14 @@ import fc from 'fast-check';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { LIGHT_TWIN } from '../../../src/services/flight/lightTwin';
 import { pace } from '../../../src/services/labs/scenarios/pace';
-import { aircraftEntrant, ScenarioFlight } from '../../../src/services/labs/scenarios/scenarioFlight';
-import { SCENARIO_NAMES, scenarioRunSchema } from '../../../src/services/labs/scenarios/scenarioRun';
+import {
+  aircraftEntrant,
+  ScenarioFlight,
+} from '../../../src/services/labs/scenarios/scenarioFlight';
+import {
+  SCENARIO_NAMES,
+  scenarioRunSchema,
+} from '../../../src/services/labs/scenarios/scenarioRun';
 
 const KT = 1852 / 3600;
 const FPM = 0.3048 / 60;
@@ -22,7 +28,9 @@ describe('stall entry', () => {
 
   it('stalls at the speed that the lift equation gives, after a warning', () => {
     const { massKg, wing, aerodynamics } = LIGHT_TWIN;
-    const stallMs = Math.sqrt((2 * massKg * 9.81) / (1.225 * wing.areaM2 * aerodynamics.clean.liftMax));
+    const stallMs = Math.sqrt(
+      (2 * massKg * 9.81) / (1.225 * wing.areaM2 * aerodynamics.clean.liftMax),
+    );
     within(run.figures.stallSpeedMs, stallMs, 0.03);
     expect(run.figures.warningSpeedMs - run.figures.stallSpeedMs).toBeGreaterThan(5 * KT);
   });
@@ -154,7 +162,7 @@ describe('every scenario', () => {
     within(Date.now(), 60_000 / timeFactor, 0.02);
   });
 
-  it('ends with finite results for aircraft of many weights and powers', () => {
+  it('is flown to its end by aircraft of many weights and powers', () => {
     const share = (min, max) => fc.double({ min, max, noNaN: true });
     fc.assert(
       fc.property(
@@ -162,14 +170,14 @@ describe('every scenario', () => {
         share(0.6, 1.3),
         share(1, 3),
         (name, weight, power) => {
-          const { samples, figures, cause } = fly(name, {
+          const { samples, figures, cause, passed } = fly(name, {
             ...withPower(power * weight ** 1.5),
             massKg: weight * LIGHT_TWIN.massKg,
             approachKt: Math.sqrt(weight) * LIGHT_TWIN.approachKt,
           });
           const numbers = [figures, ...samples].flatMap(Object.values);
           expect(numbers.every(Number.isFinite)).toBe(true);
-          if (name !== 'engine-out-climb') expect(cause).toBeNull();
+          expect(cause).toBe(passed === false ? 'Time ran out at 140 s.' : null);
         },
       ),
       { seed: 8, numRuns: 30 },

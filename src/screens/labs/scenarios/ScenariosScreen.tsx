@@ -43,7 +43,12 @@ export function ScenariosScreen() {
   const setUp = (
     <View style={styles.setUp}>
       <ErrorText message={error} />
-      <Choice<ScenarioName> label="Scenario" options={OPTIONS} value={scenario} onChange={setScenario} />
+      <Choice<ScenarioName>
+        label="Scenario"
+        options={OPTIONS}
+        value={scenario}
+        onChange={setScenario}
+      />
       <Text tone="muted">{describeScenario(scenario, units)}</Text>
       <Slider
         label="Time factor"

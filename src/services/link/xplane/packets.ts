@@ -1,5 +1,5 @@
-import { Buffer } from 'buffer';
 import type { Flight } from '../../flight/flight';
+import { asciiOf } from '../format';
 import { LATITUDE, LONGITUDE, variable as v } from '../linkVariables';
 import { DATA_GROUPS } from './dataGroups';
 import * as q from './quantities';
@@ -21,8 +21,7 @@ export const viewOf = (bytes: Uint8Array): DataView =>
 /** The text from `start` up to a NUL or the end, without the spaces that some clients pad with. */
 export function textAt(bytes: Uint8Array, start: number): string {
   const nul = bytes.indexOf(0, start);
-  const text = bytes.subarray(start, nul < 0 ? bytes.length : nul);
-  return Buffer.from(text).toString('latin1').trim();
+  return asciiOf(bytes.subarray(start, nul < 0 ? bytes.length : nul)).trim();
 }
 
 function createPacket(header: string, bodyBytes: number) {

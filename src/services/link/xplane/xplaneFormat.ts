@@ -1,5 +1,5 @@
 import { parseDecimal } from '../../../utils/text';
-import { quoted, type Format, type FormatContext } from '../format';
+import { asciiOf, quoted, type Format, type FormatContext } from '../format';
 import { isWritable, type WritableVariable } from '../linkVariables';
 import type { UdpEndpoint } from '../udpPort';
 import { COMMANDS } from './commands';
@@ -26,7 +26,7 @@ class XPlane implements Format {
 
   receive(bytes: Uint8Array, { port }: UdpEndpoint): string | undefined {
     if (bytes.length <= HEADER_BYTES) return 'too short for an X-Plane message';
-    const tag = String.fromCharCode(bytes[0], bytes[1], bytes[2], bytes[3]);
+    const tag = asciiOf(bytes.subarray(0, 4));
     switch (tag) {
       case 'DATA':
         return this.writeGroups(bytes);

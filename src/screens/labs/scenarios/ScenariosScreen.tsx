@@ -15,6 +15,7 @@ import {
   TIME_FACTOR_RANGE,
   type ScenarioName,
 } from '../../../services/labs/scenarios/scenarioRun';
+import { AircraftField } from './AircraftField';
 import { LiveRun } from './LiveRun';
 import { SavedRun } from './SavedRun';
 import { useScenarioRunner } from './useScenarioRunner';
@@ -26,7 +27,7 @@ export function ScenariosScreen() {
   const units = useUnits();
   const runs = useAppSelector(scenarioRuns.selectAll);
   const [scenario, setScenario] = useState<ScenarioName>('stall-entry');
-  const [aircraft] = useState<AircraftChoice>({ kind: 'twin' });
+  const [aircraft, setAircraft] = useState<AircraftChoice>({ kind: 'twin' });
   const [timeFactor, setTimeFactor] = useState(10);
   const { run, starting, error, start } = useScenarioRunner();
   if (run) return <LiveRun run={run} />;
@@ -50,6 +51,7 @@ export function ScenariosScreen() {
         onChange={setScenario}
       />
       <Text tone="muted">{describeScenario(scenario, units)}</Text>
+      <AircraftField value={aircraft} onChange={setAircraft} />
       <Slider
         label="Time factor"
         text={`×${timeFactor}`}

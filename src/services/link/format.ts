@@ -20,7 +20,8 @@ export interface Format {
 }
 
 /** Every name in both formats is ASCII, and this is one native call on Hermes. */
-export const asciiOf = (bytes: Uint8Array): string => Reflect.apply(String.fromCharCode, null, bytes);
+export const asciiOf = (bytes: Uint8Array): string =>
+  Reflect.apply(String.fromCharCode, null, bytes);
 
 /** A name from a datagram, fit to show in a reason. */
 export const quoted = (name: string): string => JSON.stringify(name.slice(0, 100));

@@ -10,7 +10,8 @@ import { LIGHT_TWIN } from '../../../services/flight/lightTwin';
 
 function selectChoiceName(state: RootState, choice: AircraftChoice): string {
   if (choice.kind === 'twin') return LIGHT_TWIN.name;
-  if (choice.kind === 'script') return selectScript(state, choice.scriptId)?.name ?? 'Deleted script';
+  if (choice.kind === 'script')
+    return selectScript(state, choice.scriptId)?.name ?? 'Deleted script';
   return selectDesignAircraft(state, choice).aircraft?.name ?? 'Lab design';
 }
 
@@ -29,7 +30,9 @@ export function AircraftField({ value, onChange }: Props) {
   return (
     <>
       <ListItem title="Aircraft" detail={name} icon="airplane" onPress={() => setPicking(true)} />
-      {picking && <AircraftPicker value={value} onChoose={choose} onClose={() => setPicking(false)} />}
+      {picking && (
+        <AircraftPicker value={value} onChoose={choose} onClose={() => setPicking(false)} />
+      )}
     </>
   );
 }

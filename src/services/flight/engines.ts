@@ -122,7 +122,8 @@ export function addThrustLoads({ aircraft, state, coefficients, flow, loads }: A
     loads.pitchNm += thrustN * mounts[i].belowM;
   }
   const yawNm = thrustYawNm(aircraft, state);
-  const blownNm = aircraft.engine.kind === 'piston' ? SLIPSTREAM_LIFT * coefficients.lift * yawNm : 0;
+  const blownNm =
+    aircraft.engine.kind === 'piston' ? SLIPSTREAM_LIFT * coefficients.lift * yawNm : 0;
   loads.rollNm += blownNm * flow.cosAlpha;
   loads.yawNm += yawNm + blownNm * flow.sinAlpha;
 }

@@ -96,9 +96,10 @@ export class Wheel {
 
   private strutForceN(compressionM: number, downMs: number): number {
     const ratio = downMs > 0 ? COMPRESSION_DAMPING_RATIO : REBOUND_DAMPING_RATIO;
-    const engaged = Math.min(compressionM / (TYRE_SHARE * this.staticCompressionM), 1);
-    const dampingN = engaged * ratio * this.criticalDampingNsM * downMs;
-    return Math.max(this.springNM * compressionM + dampingN, 0);
+    const squat = compressionM / this.staticCompressionM;
+    const dampingN = Math.min(squat / TYRE_SHARE, 1) * ratio * this.criticalDampingNsM * downMs;
+    // The gas in the strut stiffens as it is squeezed.
+    return Math.max((this.springNM * compressionM * (1 + squat * squat)) / 2 + dampingN, 0);
   }
 
   private rollingFriction(rollingMs: number, limit: number): number {

@@ -3,7 +3,7 @@ import { M_PER_FT, M_PER_NM, MS_PER_FPM, MS_PER_KT, RAD_PER_DEG } from '../../ut
 import { RUNWAY_HEADING_MAGNETIC_DEG } from '../airport/runway';
 import type { Controls } from './controls';
 import type { Flight } from './flight';
-import type { Failures, FlightState } from './state';
+import type { Failures } from './state';
 
 /** One row of the table from which the script API, the UDP formats and their pages are made. */
 export interface Variable {
@@ -15,14 +15,12 @@ export interface Variable {
   write?(flight: Flight, value: number): void;
 }
 
-type Reader = (state: Readonly<FlightState>, flight: Flight) => number;
-
-const reading = (name: string, unit: string, meaning: string, read: Reader): Variable => ({
-  name,
-  unit,
-  meaning,
-  read: (flight) => read(flight.state, flight),
-});
+const reading = (
+  name: string,
+  unit: string,
+  meaning: string,
+  read: Variable['read'],
+): Variable => ({ name, unit, meaning, read });
 
 const RANGES = { '-1 to 1': -1, '0 to 1': 0, '0 or 1': 0 };
 type Range = keyof typeof RANGES;
@@ -51,63 +49,63 @@ const magneticDeg = (rightOfRunwayRad: number) =>
 
 // prettier-ignore
 export const VARIABLES: readonly Variable[] = [
-  reading('timeS', 's', 'Flight time since the start', (s) => s.timeS),
-  reading('xM', 'm', 'Past the threshold of 24R; negative on final', (s) => s.xM),
-  reading('yM', 'm', 'Right of the centreline', (s) => s.yM),
-  reading('altM', 'm', 'Altitude above sea level', (s) => s.altM),
-  reading('altFt', 'ft', 'The same altitude', (s) => s.altM / M_PER_FT),
-  reading('radioHeightM', 'm', 'Main wheels above the ground', (s) => s.radioHeightM),
-  reading('radioHeightFt', 'ft', 'The same height', (s) => s.radioHeightM / M_PER_FT),
-  reading('vxMs', 'm/s', 'Velocity along the runway', (s) => s.vxMs),
-  reading('vyMs', 'm/s', 'Velocity to the right of the runway', (s) => s.vyMs),
-  reading('climbMs', 'm/s', 'Vertical speed, positive up', (s) => s.climbMs),
-  reading('climbFpm', 'ft/min', 'The same vertical speed', (s) => s.climbMs / MS_PER_FPM),
-  reading('groundSpeedKt', 'kt', 'Speed over the ground', (s) => s.groundSpeedMs / MS_PER_KT),
-  reading('trackDeg', '°', 'Magnetic track over the ground', (s) => magneticDeg(Math.atan2(s.vyMs, s.vxMs))),
+  reading('timeS', 's', 'Flight time since the start', ({ state }) => state.timeS),
+  reading('xM', 'm', 'Past the threshold of 24R; negative on final', ({ state }) => state.xM),
+  reading('yM', 'm', 'Right of the centreline', ({ state }) => state.yM),
+  reading('altM', 'm', 'Altitude above sea level', ({ state }) => state.altM),
+  reading('altFt', 'ft', 'The same altitude', ({ state }) => state.altM / M_PER_FT),
+  reading('radioHeightM', 'm', 'Main wheels above the ground', ({ state }) => state.radioHeightM),
+  reading('radioHeightFt', 'ft', 'The same height', ({ state }) => state.radioHeightM / M_PER_FT),
+  reading('vxMs', 'm/s', 'Velocity along the runway', ({ state }) => state.vxMs),
+  reading('vyMs', 'm/s', 'Velocity to the right of the runway', ({ state }) => state.vyMs),
+  reading('climbMs', 'm/s', 'Vertical speed, positive up', ({ state }) => state.climbMs),
+  reading('climbFpm', 'ft/min', 'The same vertical speed', ({ state }) => state.climbMs / MS_PER_FPM),
+  reading('groundSpeedKt', 'kt', 'Speed over the ground', ({ state }) => state.groundSpeedMs / MS_PER_KT),
+  reading('trackDeg', '°', 'Magnetic track over the ground', ({ state }) => magneticDeg(Math.atan2(state.vyMs, state.vxMs))),
 
-  reading('pitchDeg', '°', 'Pitch, positive nose up', (s) => s.pitchRad / RAD_PER_DEG),
-  reading('bankDeg', '°', 'Bank, positive right wing down', (s) => s.rollRad / RAD_PER_DEG),
-  reading('headingDeg', '°', 'Magnetic heading; the runway is 237', (s) => magneticDeg(s.yawRad)),
-  reading('yawDeg', '°', 'Heading right of the runway, -180 to 180', (s) => s.yawRad / RAD_PER_DEG),
-  reading('rollRateDegS', '°/s', 'Body roll rate, positive right', (s) => s.rollRateRadS / RAD_PER_DEG),
-  reading('pitchRateDegS', '°/s', 'Body pitch rate, positive nose up', (s) => s.pitchRateRadS / RAD_PER_DEG),
-  reading('yawRateDegS', '°/s', 'Body yaw rate, positive right', (s) => s.yawRateRadS / RAD_PER_DEG),
-  reading('g', 'g', 'Normal load factor; 1 in level flight', (s) => s.normalG),
-  reading('axialG', 'g', 'Accelerometer reading, positive forward', (s) => s.axialG),
-  reading('sideG', 'g', 'Accelerometer reading, positive right', (s) => s.sideG),
+  reading('pitchDeg', '°', 'Pitch, positive nose up', ({ state }) => state.pitchRad / RAD_PER_DEG),
+  reading('bankDeg', '°', 'Bank, positive right wing down', ({ state }) => state.rollRad / RAD_PER_DEG),
+  reading('headingDeg', '°', 'Magnetic heading; the runway is 237', ({ state }) => magneticDeg(state.yawRad)),
+  reading('yawDeg', '°', 'Heading right of the runway, -180 to 180', ({ state }) => state.yawRad / RAD_PER_DEG),
+  reading('rollRateDegS', '°/s', 'Body roll rate, positive right', ({ state }) => state.rollRateRadS / RAD_PER_DEG),
+  reading('pitchRateDegS', '°/s', 'Body pitch rate, positive nose up', ({ state }) => state.pitchRateRadS / RAD_PER_DEG),
+  reading('yawRateDegS', '°/s', 'Body yaw rate, positive right', ({ state }) => state.yawRateRadS / RAD_PER_DEG),
+  reading('g', 'g', 'Normal load factor; 1 in level flight', ({ state }) => state.normalG),
+  reading('axialG', 'g', 'Accelerometer reading, positive forward', ({ state }) => state.axialG),
+  reading('sideG', 'g', 'Accelerometer reading, positive right', ({ state }) => state.sideG),
 
-  reading('iasKt', 'kt', 'Indicated airspeed', (s) => s.iasMs / MS_PER_KT),
-  reading('tasKt', 'kt', 'True airspeed', (s) => s.tasMs / MS_PER_KT),
-  reading('mach', '', 'Mach number', (s) => s.mach),
-  reading('aoaDeg', '°', 'Angle of attack', (s) => s.alphaRad / RAD_PER_DEG),
-  reading('sideslipDeg', '°', 'Sideslip, positive with the air from the right', (s) => s.betaRad / RAD_PER_DEG),
-  reading('dynamicPressurePa', 'Pa', 'Dynamic pressure', (s) => s.dynamicPressurePa),
-  reading('densityKgM3', 'kg/m³', 'Air density', (s) => s.densityKgM3),
-  reading('pressurePa', 'Pa', 'Static pressure', (s) => s.pressurePa),
-  reading('temperatureK', 'K', 'Outside air temperature', (s) => s.temperatureK),
-  reading('stallWarning', '0 or 1', 'Near or past the stall', (s) => s.stallWarning),
+  reading('iasKt', 'kt', 'Indicated airspeed', ({ state }) => state.iasMs / MS_PER_KT),
+  reading('tasKt', 'kt', 'True airspeed', ({ state }) => state.tasMs / MS_PER_KT),
+  reading('mach', '', 'Mach number', ({ state }) => state.mach),
+  reading('aoaDeg', '°', 'Angle of attack', ({ state }) => state.alphaRad / RAD_PER_DEG),
+  reading('sideslipDeg', '°', 'Sideslip, positive with the air from the right', ({ state }) => state.betaRad / RAD_PER_DEG),
+  reading('dynamicPressurePa', 'Pa', 'Dynamic pressure', ({ state }) => state.dynamicPressurePa),
+  reading('densityKgM3', 'kg/m³', 'Air density', ({ state }) => state.densityKgM3),
+  reading('pressurePa', 'Pa', 'Static pressure', ({ state }) => state.pressurePa),
+  reading('temperatureK', 'K', 'Outside air temperature', ({ state }) => state.temperatureK),
+  reading('stallWarning', '0 or 1', 'Near or past the stall', ({ state }) => state.stallWarning),
 
-  reading('localizerDots', 'dots', 'Right of the course; 2 is full scale', (s) => s.localizerDots),
-  reading('glideslopeDots', 'dots', 'Above the glide path; 2 is full scale', (s) => s.glideslopeDots),
-  reading('localizerValid', '0 or 1', 'The localizer is received', (s) => s.localizerValid),
-  reading('glideslopeValid', '0 or 1', 'The glideslope is received', (s) => s.glideslopeValid),
-  reading('dmeNm', 'NM', 'DME, reading 0 at the threshold', (s) => s.dmeM / M_PER_NM),
-  reading('autopilot', '0 or 1', 'The ILS autopilot is engaged', (_, flight) => (flight.autopilot.engaged ? 1 : 0)),
+  reading('localizerDots', 'dots', 'Right of the course; 2 is full scale', ({ state }) => state.localizerDots),
+  reading('glideslopeDots', 'dots', 'Above the glide path; 2 is full scale', ({ state }) => state.glideslopeDots),
+  reading('localizerValid', '0 or 1', 'The localizer is received', ({ state }) => state.localizerValid),
+  reading('glideslopeValid', '0 or 1', 'The glideslope is received', ({ state }) => state.glideslopeValid),
+  reading('dmeNm', 'NM', 'DME, reading 0 at the threshold', ({ state }) => state.dmeM / M_PER_NM),
+  reading('autopilot', '0 or 1', 'The ILS autopilot is engaged', (flight) => (flight.autopilot.engaged ? 1 : 0)),
 
-  reading('flapPosition', '0 to 1', 'Where the flaps are; 1 is fully down', (s) => s.flapPosition),
-  reading('gearPosition', '0 to 1', 'Where the gear is; 1 is down and locked', (s) => s.gearPosition),
-  reading('elevatorDeg', '°', 'Elevator and trim together, positive nose up', (s) => s.elevatorRad / RAD_PER_DEG),
-  reading('aileronDeg', '°', 'Aileron deflection, positive rolling right', (s) => s.aileronRad / RAD_PER_DEG),
-  reading('rudderDeg', '°', 'Rudder deflection, positive nose right', (s) => s.rudderRad / RAD_PER_DEG),
-  reading('onGround', '0 or 1', 'Any wheel is on the ground', (s) => s.onGround),
-  reading('noseWheelOnGround', '0 or 1', 'The nose wheel is on the ground', (s) => s.noseWheelOnGround),
+  reading('flapPosition', '0 to 1', 'Where the flaps are; 1 is fully down', ({ state }) => state.flapPosition),
+  reading('gearPosition', '0 to 1', 'Where the gear is; 1 is down and locked', ({ state }) => state.gearPosition),
+  reading('elevatorDeg', '°', 'Elevator and trim together, positive nose up', ({ state }) => state.elevatorRad / RAD_PER_DEG),
+  reading('aileronDeg', '°', 'Aileron deflection, positive rolling right', ({ state }) => state.aileronRad / RAD_PER_DEG),
+  reading('rudderDeg', '°', 'Rudder deflection, positive nose right', ({ state }) => state.rudderRad / RAD_PER_DEG),
+  reading('onGround', '0 or 1', 'Any wheel is on the ground', ({ state }) => state.onGround),
+  reading('noseWheelOnGround', '0 or 1', 'The nose wheel is on the ground', ({ state }) => state.noseWheelOnGround),
 
-  reading('powerLeft', '0 to 1', "The left engine's share of full power", (s) => s.powerLeft),
-  reading('powerRight', '0 to 1', "The right engine's share of full power", (s) => s.powerRight),
-  reading('thrustLeftN', 'N', "The left engine's thrust; negative when windmilling", (s) => s.thrustLeftN),
-  reading('thrustRightN', 'N', "The right engine's thrust; negative when windmilling", (s) => s.thrustRightN),
-  reading('rpmLeft', 'rpm', "The left piston engine's speed", (s) => s.rpmLeft),
-  reading('rpmRight', 'rpm', "The right piston engine's speed", (s) => s.rpmRight),
+  reading('powerLeft', '0 to 1', "The left engine's share of full power", ({ state }) => state.powerLeft),
+  reading('powerRight', '0 to 1', "The right engine's share of full power", ({ state }) => state.powerRight),
+  reading('thrustLeftN', 'N', "The left engine's thrust; negative when windmilling", ({ state }) => state.thrustLeftN),
+  reading('thrustRightN', 'N', "The right engine's thrust; negative when windmilling", ({ state }) => state.thrustRightN),
+  reading('rpmLeft', 'rpm', "The left piston engine's speed", ({ state }) => state.rpmLeft),
+  reading('rpmRight', 'rpm', "The right piston engine's speed", ({ state }) => state.rpmRight),
 
   control('elevator', '-1 to 1', 'Elevator, positive nose up'),
   control('aileron', '-1 to 1', 'Ailerons, positive rolling right'),

@@ -1,8 +1,9 @@
-import { clamp, lerp } from '../../utils/math';
+import { clamp } from '../../utils/math';
 import { seededRandom } from '../../utils/random';
 import { M_PER_FT, MS_PER_KT, RAD_PER_DEG } from '../../utils/units';
 import { RUNWAY_HEADING_MAGNETIC_DEG } from '../airport/runway';
 import type { SimConditions } from '../weather/conditions';
+import { moveToward } from './controls';
 import { STEP_S, type FlightState } from './state';
 
 export type WindReport = Pick<SimConditions, 'windDir' | 'windKt' | 'gustKt'>;
@@ -13,7 +14,7 @@ const ANEMOMETER_M = 10;
 const SURFACE_LAYER_M = 200;
 const GUST_PEAK_SIGMAS = 2.5;
 /** A new report blends in, so that moving a slider is no blow to the aircraft. */
-const REPORT_LAG_S = 1;
+const REPORT_CHANGE_MS2 = 4;
 const SQRT_3 = Math.sqrt(3);
 
 /**
@@ -79,10 +80,10 @@ export class Wind {
 
   /** Updates what changes slowly, `elapsedS` after the last call, and sets the steady wind. */
   refresh(state: FlightState, elapsedS: number): void {
-    const share = elapsedS / REPORT_LAG_S;
-    this.xMs = lerp(this.xMs, this.reported.xMs, share);
-    this.yMs = lerp(this.yMs, this.reported.yMs, share);
-    this.sigmaMs = lerp(this.sigmaMs, this.reported.sigmaMs, share);
+    const mostMs = elapsedS * REPORT_CHANGE_MS2;
+    this.xMs = moveToward(this.xMs, this.reported.xMs, mostMs);
+    this.yMs = moveToward(this.yMs, this.reported.yMs, mostMs);
+    this.sigmaMs = moveToward(this.sigmaMs, this.reported.sigmaMs, mostMs);
     const heightM = state.altM - state.groundElevationM;
     this.profile =
       Math.log(clamp(heightM, 10 * ROUGHNESS_M, SURFACE_LAYER_M) / ROUGHNESS_M) /

@@ -1,16 +1,18 @@
-import { clamp, lerp, smoothstep } from '../../../utils/math';
+import { lerp } from '../../../utils/math';
 import { MS_PER_KT } from '../../../utils/units';
 import { moveToward } from '../controls';
 import { Autothrottle } from './autothrottle';
 import { Configuration } from './configuration';
-import { G } from './gains';
 import {
-  climbAtMs2,
+  alignedShare,
   flareMs2,
   followPathMs2,
+  goAroundMs2,
   holdAltitudeMs2,
   holdTrackMs2,
   interceptTrackRad,
+  leastFlarePitchRad,
+  levelOffAltM,
   mostBankRad,
   rolloutHeadingRad,
 } from './guidance';
@@ -22,7 +24,9 @@ import { CYCLE_S, STEPS_PER_CYCLE, type Plant } from './plant';
 
 /** With the flaps up it flies this much faster than the approach speed. */
 const CLEAN_SPEED_RATIO = 1.25;
-const LEAST_PITCH_RAD = -0.25;
+/** Throttle travel per second. */
+const FLARE_RETARD_PER_S = 0.12;
+const BRISK_PER_S = 0.7;
 const AUTOBRAKE = 0.6;
 const AUTOBRAKE_PER_S = 0.4;
 
@@ -53,7 +57,7 @@ export class Autopilot {
     this.throttle.reset();
     this.configuration.reset();
     this.stepsToCycle = 0;
-    this.heldAltM = state.altM;
+    this.heldAltM = levelOffAltM(state);
     this.heldTrackRad = Math.atan2(state.vyMs, state.vxMs);
     changeModes(Object.assign(this.modes, ARMED), state, this.navigator);
   }
@@ -81,7 +85,7 @@ export class Autopilot {
     const { state } = this.plant;
     navigator.update(state);
     changeModes(modes, state, navigator);
-    if (modes.vertical !== 'ALT') this.heldAltM = state.altM;
+    if (modes.vertical !== 'ALT') this.heldAltM = levelOffAltM(state);
     if (modes.lateral !== 'HDG') this.heldTrackRad = 0;
     if (modes.lateral === 'ROLLOUT') return this.rollOut();
     this.flyVertically();
@@ -96,25 +100,17 @@ export class Autopilot {
   }
 
   private flyVertically(): void {
+    const { pitch } = this;
     const { state } = this.plant;
     switch (this.modes.vertical) {
       case 'GS':
-        return this.pitch.accelerate(
-          followPathMs2(state, this.navigator.abovePathM),
-          LEAST_PITCH_RAD,
-        );
+        return pitch.accelerate(followPathMs2(state, this.navigator.abovePathM));
       case 'FLARE':
-        // The floor under the pitch rises as the ground nears, so that the mains touch first.
-        return this.pitch.accelerate(
-          flareMs2(state),
-          G.minPitch - G.minPitchSlope * state.radioHeightM,
-        );
-      case 'GA': {
-        const climbMs = clamp(4 + 0.3 * (state.iasMs - this.targetSpeedMs), 0, 8);
-        return this.pitch.accelerate(climbAtMs2(state, climbMs), LEAST_PITCH_RAD);
-      }
+        return pitch.accelerate(flareMs2(state), leastFlarePitchRad(state));
+      case 'GA':
+        return pitch.accelerate(goAroundMs2(state, this.targetSpeedMs));
       default:
-        return this.pitch.accelerate(holdAltitudeMs2(state, this.heldAltM), LEAST_PITCH_RAD);
+        return pitch.accelerate(holdAltitudeMs2(state, this.heldAltM));
     }
   }
 
@@ -127,19 +123,19 @@ export class Autopilot {
       : this.heldTrackRad;
     this.lateral.accelerate(holdTrackMs2(state, trackRad), mostBankRad(state));
     if (modes.lateral !== 'ALIGN') this.lateral.coordinate();
-    else this.lateral.align(smoothstep(G.alignHeight, G.alignEnd, state.radioHeightM));
+    else this.lateral.align(alignedShare(state));
   }
 
   private setThrust(): void {
     const { thrust } = this.modes;
     if (thrust === 'SPEED') this.throttle.holdSpeed(this.targetSpeedMs);
-    else if (thrust === 'CLIMB') this.throttle.moveTo(1, 0.5);
-    else this.throttle.moveTo(0, G.retardRate);
+    else if (thrust === 'CLIMB') this.throttle.moveTo(1, BRISK_PER_S);
+    else this.throttle.moveTo(0, FLARE_RETARD_PER_S);
   }
 
   private rollOut(): void {
     const { state, controls } = this.plant;
-    this.throttle.moveTo(0, 1);
+    this.throttle.moveTo(0, BRISK_PER_S);
     this.pitch.lowerNose();
     this.lateral.steer(rolloutHeadingRad(state, this.navigator.rightOfCourseM));
     if (state.noseWheelOnGround) {

@@ -2,12 +2,12 @@ import { clamp } from '../../../utils/math';
 import { GRAVITY_MS2 } from '../../../utils/units';
 import { moveToward } from '../controls';
 import { runningThrustN } from '../engines';
-import { G } from './gains';
-import { CYCLE_S, type Plant } from './plant';
+import { airspeedMs, CYCLE_S, type Plant } from './plant';
 
 const LEVER_TRAVEL_PER_S = 0.25;
 /** Airspeed is trusted over this time, and the accelerometers within it, so gusts move no lever. */
 const SPEED_BLEND_S = 2.5;
+const SPEED_GAIN_PER_S = 0.25;
 const MOST_ACCELERATION_MS2 = 0.6;
 
 export class Autothrottle {
@@ -28,10 +28,10 @@ export class Autothrottle {
       GRAVITY_MS2 *
       (state.axialG * Math.cos(state.alphaRad) -
         state.normalG * Math.sin(state.alphaRad) -
-        state.climbMs / Math.max(state.tasMs, 5));
+        state.climbMs / airspeedMs(state));
     this.speedMs += (alongMs2 + (state.iasMs - this.speedMs) / SPEED_BLEND_S) * CYCLE_S;
     const wantedMs2 = clamp(
-      G.speedGain * (iasMs - this.speedMs),
+      SPEED_GAIN_PER_S * (iasMs - this.speedMs),
       -MOST_ACCELERATION_MS2,
       2 * MOST_ACCELERATION_MS2,
     );
@@ -41,7 +41,7 @@ export class Autothrottle {
     this.moveTo(this.lever + (shortfall * CYCLE_S) / responseS, LEVER_TRAVEL_PER_S);
   }
 
-  moveTo(lever: number, travelPerS = LEVER_TRAVEL_PER_S): void {
+  moveTo(lever: number, travelPerS: number): void {
     const { controls } = this.plant;
     this.lever = moveToward(this.lever, clamp(lever, 0, 1), travelPerS * CYCLE_S);
     controls.throttleLeft = controls.throttleRight = this.lever;

@@ -9,17 +9,21 @@ const APPROACH_FLAPS_LIMIT = 1.7;
 const LANDING_FLAPS_LIMIT = 1.4;
 const APPROACH_FLAPS_DME_M = 8 * M_PER_NM;
 const LANDING_FLAPS_DME_M = 4 * M_PER_NM;
-const GEAR_CHECK_HEIGHT_M = 100;
+/** Below this the gear must be down, and the flaps are not raised. */
+const SHORT_FINAL_HEIGHT_M = 100;
+const ENGINE_OUT_POWER_GAP = 0.3;
 
 /** Moves the flap and gear handles once each, so that the pilot may move them again. */
 export class Configuration {
   private flapsSet = 0;
   private isGearSet = false;
+  private isOnOneEngine = false;
 
   constructor(private readonly plant: Plant) {}
 
   reset(): void {
     this.flapsSet = this.plant.controls.flaps;
+    this.isOnOneEngine = false;
     this.isGearSet = this.plant.controls.gear >= 0.5;
   }
 
@@ -31,14 +35,20 @@ export class Configuration {
     const isClose = (isDescending || isInbound) && state.dmeM < LANDING_FLAPS_DME_M;
     const speedRatio = state.iasMs / (aircraft.approachKt * MS_PER_KT);
 
-    const isLow = state.radioHeightM < GEAR_CHECK_HEIGHT_M;
+    const isLow = state.radioHeightM < SHORT_FINAL_HEIGHT_M;
     if ((isDescending || isClose) && (!this.isGearSet || isLow)) {
       controls.gear = 1;
       this.isGearSet = true;
     }
+    if (Math.abs(state.powerLeft - state.powerRight) > ENGINE_OUT_POWER_GAP && !isLow) {
+      // A twin flies a one-engine approach with approach flaps, and so faster.
+      controls.flaps = Math.min(controls.flaps, APPROACH_FLAPS);
+      this.isOnOneEngine = true;
+    }
     const isOnApproach = isDescending || (isInbound && state.dmeM < APPROACH_FLAPS_DME_M);
     if (isOnApproach && speedRatio < APPROACH_FLAPS_LIMIT) this.lowerFlaps(APPROACH_FLAPS);
-    if (isDescending && isClose && speedRatio < LANDING_FLAPS_LIMIT) this.lowerFlaps(LANDING_FLAPS);
+    const isReady = isDescending && isClose && !this.isOnOneEngine;
+    if (isReady && speedRatio < LANDING_FLAPS_LIMIT) this.lowerFlaps(LANDING_FLAPS);
   }
 
   private lowerFlaps(detent: number): void {

@@ -3,11 +3,19 @@ import { GRAVITY_MS2, RAD_PER_DEG } from '../../../utils/units';
 import { moveToward } from '../controls';
 import { thrustYawNm } from '../engines';
 import { steeringTravelRad } from '../gear';
-import { G } from './gains';
-import { CYCLE_S, wingForceN, type Plant } from './plant';
+import { airspeedMs, CYCLE_S, wingForceN, type Plant } from './plant';
 
 const SERVO_TRAVEL_PER_S = 2.5;
 const ROLL_RATE_RAD_S = 12 * RAD_PER_DEG;
+/** Angular acceleration per unit of angle error and of rate, in any aircraft. */
+const ROLL_STIFFNESS = 5;
+const ROLL_DAMPING = 3.5;
+const YAW_STIFFNESS = 4;
+const YAW_DAMPING = 3.2;
+const YAW_DAMPER = 2;
+const SIDE_FORCE_LAG_S = 0.5;
+/** The rest is kept for damping, and bank into the live engine makes up for it. */
+const MOST_ENGINE_OUT_RUDDER = 0.65;
 
 /** Flies a sideways acceleration with bank, and points the nose with the rudder. */
 export class LateralChannel {
@@ -16,7 +24,6 @@ export class LateralChannel {
   private bankRad = 0;
   private sideG = 0;
   private rollBias = 0;
-  private yawBias = 0;
   private crabRad = 0;
 
   constructor(private readonly plant: Plant) {}
@@ -28,12 +35,12 @@ export class LateralChannel {
     this.bankRad = state.rollRad;
     this.sideG = state.sideG;
     this.crabRad = state.yawRad;
-    this.rollBias = this.yawBias = 0;
+    this.rollBias = 0;
   }
 
   accelerate(rightMs2: number, mostBankRad: number): void {
     const { state } = this.plant;
-    this.sideG += ((state.sideG - this.sideG) * CYCLE_S) / 0.5;
+    this.sideG += ((state.sideG - this.sideG) * CYCLE_S) / SIDE_FORCE_LAG_S;
     const bankRad = clamp(
       Math.atan(rightMs2 / GRAVITY_MS2) - this.sideG,
       -mostBankRad,
@@ -43,20 +50,19 @@ export class LateralChannel {
     this.holdBank(this.bankRad);
   }
 
-  /** Damps yaw and keeps the sideslip at zero, so that the aircraft crabs into the wind. */
+  /** Damps yaw and lets the fin weathercock, so that the aircraft crabs into the wind. */
   coordinate(): void {
     const { state } = this.plant;
     this.crabRad = state.yawRad;
-    const turnRateRadS = (GRAVITY_MS2 * Math.sin(state.rollRad)) / Math.max(state.tasMs, 5);
-    this.yawBias = clamp(this.yawBias + 0.3 * state.betaRad * CYCLE_S, -1, 1);
-    this.yaw(2 * (turnRateRadS - state.yawRateRadS) + this.yawBias, 0);
+    const turnRateRadS = (GRAVITY_MS2 * (Math.sin(state.rollRad) + this.sideG)) / airspeedMs(state);
+    this.yaw(YAW_DAMPER * (turnRateRadS - state.yawRateRadS), 0);
   }
 
   /** Takes out a share of the crab. At 1 the nose points along the runway. */
   align(share: number): void {
     const { state } = this.plant;
     const errorRad = wrapRad(this.crabRad * (1 - share) - state.yawRad);
-    this.yaw(G.yawKp * errorRad - G.yawKd * state.yawRateRadS + this.yawBias, state.betaRad);
+    this.yaw(YAW_STIFFNESS * errorRad - YAW_DAMPING * state.yawRateRadS, state.betaRad);
   }
 
   /** On the runway: wings level, and steers for a heading. */
@@ -71,18 +77,22 @@ export class LateralChannel {
       ? (2 * state.groundSpeedMs * steeringTravelRad(state.groundSpeedMs)) /
         (noseAheadM + mainBehindM)
       : 0;
-    this.yaw(2 * G.yawKp * errorRad - G.yawKd * state.yawRateRadS, state.betaRad, steeringRadS2);
+    this.yaw(
+      2 * YAW_STIFFNESS * errorRad - YAW_DAMPING * state.yawRateRadS,
+      state.betaRad,
+      steeringRadS2,
+    );
   }
 
   private holdBank(bankRad: number): void {
     const { aircraft, state, derivatives: d } = this.plant;
     const { spanM } = aircraft.wing;
     const perCoefficient = (wingForceN(this.plant) * spanM) / aircraft.inertiaKgM2.roll;
-    const spanS = spanM / (2 * Math.max(state.tasMs, 5));
+    const spanS = spanM / (2 * airspeedMs(state));
     const errorRad = clamp(wrapRad(bankRad - state.rollRad), -0.2, 0.2);
-    this.rollBias = clamp(this.rollBias + errorRad * CYCLE_S, -0.3, 0.3);
-    const damping = Math.max(G.rollKd + perCoefficient * d.rollRollRate * spanS, 0);
-    const wantedRadS2 = G.rollKp * errorRad - damping * state.rollRateRadS + this.rollBias;
+    this.rollBias = clamp(this.rollBias + errorRad * CYCLE_S, -1, 1);
+    const damping = Math.max(ROLL_DAMPING + perCoefficient * d.rollRollRate * spanS, 0);
+    const wantedRadS2 = ROLL_STIFFNESS * errorRad - damping * state.rollRateRadS + this.rollBias;
     const upset =
       d.rollBeta * Math.sin(state.betaRad) +
       d.rollYawRate * state.yawRateRadS * spanS +
@@ -101,11 +111,13 @@ export class LateralChannel {
     const upset =
       d.yawBeta * Math.sin(heldBetaRad) +
       d.yawAileron * state.aileronRad +
-      (d.yawRollRate * state.rollRateRadS * spanM) / (2 * Math.max(state.tasMs, 5));
+      (d.yawRollRate * state.rollRateRadS * spanM) / (2 * airspeedMs(state));
     const authority =
       perCoefficient * d.yawRudder * aircraft.travelDeg.rudder * RAD_PER_DEG + steeringRadS2;
-    const thrustRadS2 = thrustYawNm(aircraft, state) / inertia;
-    const wanted = clamp((wantedRadS2 - upset * perCoefficient - thrustRadS2) / authority, -1, 1);
-    this.rudder = moveToward(this.rudder, wanted, SERVO_TRAVEL_PER_S * CYCLE_S);
+    const thrustRudder = -thrustYawNm(aircraft, state) / inertia / authority;
+    const wanted =
+      (wantedRadS2 - upset * perCoefficient) / authority +
+      clamp(thrustRudder, -MOST_ENGINE_OUT_RUDDER, MOST_ENGINE_OUT_RUDDER);
+    this.rudder = moveToward(this.rudder, clamp(wanted, -1, 1), SERVO_TRAVEL_PER_S * CYCLE_S);
   }
 }

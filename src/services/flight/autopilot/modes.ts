@@ -1,7 +1,6 @@
 import { M_PER_FT } from '../../../utils/units';
 import { FULL_SCALE_DOTS, GLIDE_PATH_RAD } from '../../airport/ils';
 import { RUNWAY_LENGTH_M, RUNWAY_WIDTH_M, THRESHOLD_ELEVATION_M } from '../../airport/runway';
-import { G } from './gains';
 import type { Navigator } from './navigator';
 import type { Sensors } from './plant';
 
@@ -35,6 +34,9 @@ const GOING_AROUND: AutopilotModes = {
   thrust: 'CLIMB',
 };
 
+export const ALIGN_HEIGHT_M = 12;
+export const FLARE_HEIGHT_M = 6;
+const RETARD_HEIGHT_M = 3;
 const GO_AROUND_ALT_M = THRESHOLD_ELEVATION_M + 2000 * M_PER_FT;
 /** The descent starts this long before the path is reached, to round the corner. */
 const CAPTURE_LEAD_S = 1.5;
@@ -69,9 +71,9 @@ function changeLandingModes(modes: AutopilotModes, state: Sensors, navigator: Na
     Object.assign(modes, GOING_AROUND);
     return;
   }
-  if (state.radioHeightM < G.alignHeight) modes.lateral = 'ALIGN';
-  if (state.radioHeightM < G.flareHeight) modes.vertical = 'FLARE';
-  if (state.radioHeightM < G.retardHeight) modes.thrust = 'RETARD';
+  if (state.radioHeightM < ALIGN_HEIGHT_M) modes.lateral = 'ALIGN';
+  if (state.radioHeightM < FLARE_HEIGHT_M) modes.vertical = 'FLARE';
+  if (state.radioHeightM < RETARD_HEIGHT_M) modes.thrust = 'RETARD';
 }
 
 export function changeModes(modes: AutopilotModes, state: Sensors, navigator: Navigator): void {

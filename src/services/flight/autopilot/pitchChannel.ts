@@ -1,11 +1,21 @@
 import { clamp } from '../../../utils/math';
 import { GRAVITY_MS2, RAD_PER_DEG } from '../../../utils/units';
 import { moveToward } from '../controls';
-import { G } from './gains';
-import { CYCLE_S, wingForceN, type Plant } from './plant';
+import { airspeedMs, CYCLE_S, wingForceN, type Plant } from './plant';
 
 const SERVO_TRAVEL_PER_S = 2.5;
 const TRIM_TRAVEL_PER_S = 0.08;
+const TRIM_LAG_S = 2;
+/** Pitch acceleration per unit of pitch error and of pitch rate, in any aircraft. */
+const PITCH_STIFFNESS = 22;
+const PITCH_DAMPING = 8;
+/** The share of a gust's lift that the attitude takes out at once. More would feel twitchy. */
+const GUST_REJECTION = 0.35;
+const BIAS_GAIN_PER_S = 0.35;
+const SPEED_LAG_S = 0.7;
+const DEROTATION_RAD_S = 3 * RAD_PER_DEG;
+const MOST_PITCH_RAD = 15 * RAD_PER_DEG;
+/** It never asks for more than this share of the maximum lift. */
 const STALL_MARGIN = 0.88;
 
 /** Flies a vertical acceleration through pitch attitude, and keeps the aircraft in trim. */
@@ -31,23 +41,23 @@ export class PitchChannel {
     this.elevatorBiasRad = this.steadyElevatorRad - this.elevatorForRad(this.alphaForRad(1));
   }
 
-  accelerate(upMs2: number, leastPitchRad: number): void {
+  accelerate(upMs2: number, leastPitchRad = -MOST_PITCH_RAD): void {
     const { aircraft, state, derivatives } = this.plant;
-    this.smoothForceN += ((wingForceN(this.plant) - this.smoothForceN) * CYCLE_S) / G.speedLag;
+    this.smoothForceN += ((wingForceN(this.plant) - this.smoothForceN) * CYCLE_S) / SPEED_LAG_S;
     const ms2PerRad = (this.smoothForceN * derivatives.liftAlpha) / aircraft.massKg;
     const missRad = (upMs2 - state.climbAccelerationMs2) / ms2PerRad;
-    this.alphaBiasRad = clamp(this.alphaBiasRad + G.biasGain * missRad * CYCLE_S, -0.15, 0.15);
+    this.alphaBiasRad = clamp(this.alphaBiasRad + BIAS_GAIN_PER_S * missRad * CYCLE_S, -0.15, 0.15);
 
     const bankCos = Math.max(Math.cos(state.rollRad), 0.5);
     const alphaRad = this.alphaForRad((1 + upMs2 / GRAVITY_MS2) / bankCos);
     const mostAlphaRad =
       (STALL_MARGIN * derivatives.liftMax - derivatives.liftZero) / derivatives.liftAlpha;
     const wantedAlphaRad = Math.min(
-      alphaRad + this.alphaBiasRad + G.accelGain * missRad,
+      alphaRad + this.alphaBiasRad + GUST_REJECTION * missRad,
       mostAlphaRad,
     );
-    const pathRad = state.climbMs / Math.max(state.tasMs, 5);
-    this.pitchRad = clamp(pathRad + wantedAlphaRad * bankCos, leastPitchRad, 0.3);
+    const pathRad = state.climbMs / airspeedMs(state);
+    this.pitchRad = clamp(pathRad + wantedAlphaRad * bankCos, leastPitchRad, MOST_PITCH_RAD);
     this.holdPitch(this.pitchRad, alphaRad);
     this.followWithTrim();
   }
@@ -55,7 +65,10 @@ export class PitchChannel {
   /** On the ground: lowers the nose wheel gently, then holds it there. */
   lowerNose(): void {
     const { state } = this.plant;
-    this.pitchRad = Math.max(Math.min(this.pitchRad, state.pitchRad) - G.derotate * CYCLE_S, -0.03);
+    this.pitchRad = Math.max(
+      Math.min(this.pitchRad, state.pitchRad) - DEROTATION_RAD_S * CYCLE_S,
+      -0.03,
+    );
     if (state.noseWheelOnGround) this.moveServo(this.steadyElevatorRad - 0.02);
     else this.holdPitch(this.pitchRad, this.pitchRad);
   }
@@ -75,16 +88,18 @@ export class PitchChannel {
     const perCoefficient = (wingForceN(this.plant) * chordM) / aircraft.inertiaKgM2.pitch;
     const authority = perCoefficient * derivatives.pitchElevator;
     const ownDamping =
-      (-perCoefficient * derivatives.pitchPitchRate * chordM) / (2 * Math.max(state.tasMs, 5));
+      (-perCoefficient * derivatives.pitchPitchRate * chordM) / (2 * airspeedMs(state));
     const turnRateRadS = state.yawRateRadS * Math.tan(clamp(state.rollRad, -1, 1));
-    const stiffnessRad = (G.pitchKp * clamp(pitchRad - state.pitchRad, -0.07, 0.07)) / authority;
+    const stiffnessRad =
+      (PITCH_STIFFNESS * clamp(pitchRad - state.pitchRad, -0.07, 0.07)) / authority;
     const dampingRad =
-      (Math.max(G.pitchKd - ownDamping, 0) * (turnRateRadS - state.pitchRateRadS) +
+      (Math.max(PITCH_DAMPING - ownDamping, 0) * (turnRateRadS - state.pitchRateRadS) +
         ownDamping * turnRateRadS) /
       authority;
-    if (Math.abs(this.elevator) < 1) this.elevatorBiasRad += G.pitchKi * stiffnessRad * CYCLE_S;
+    if (Math.abs(this.elevator) < 1)
+      this.elevatorBiasRad += BIAS_GAIN_PER_S * stiffnessRad * CYCLE_S;
     const balanceRad = this.elevatorForRad(alphaRad) + this.elevatorBiasRad;
-    this.steadyElevatorRad += (balanceRad - this.steadyElevatorRad) * CYCLE_S * 0.5;
+    this.steadyElevatorRad += (balanceRad - this.steadyElevatorRad) * (CYCLE_S / TRIM_LAG_S);
     this.moveServo(balanceRad + stiffnessRad + dampingRad);
   }
 

@@ -19,6 +19,10 @@ export interface Plant {
   readonly controls: Controls;
 }
 
-/** Dynamic pressure times wing area, kept above zero so that gains stay finite at rest. */
+// These two stay above zero, so that gains are finite at rest.
+
+export const airspeedMs = ({ tasMs }: Sensors): number => (tasMs > 5 ? tasMs : 5);
+
+/** Dynamic pressure times wing area. */
 export const wingForceN = ({ aircraft, state }: Plant): number =>
   Math.max(state.dynamicPressurePa, 20) * aircraft.wing.areaM2;

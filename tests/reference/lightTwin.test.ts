@@ -19,8 +19,9 @@ const level = (weightLb, start) =>
   });
 
 function expectWithin(share, got, wanted, what) {
-  console.log(what, got, wanted, (got/wanted-1)*100);
-  expect.soft(Math.abs(got / wanted - 1), `${what}: wanted ${wanted}, got ${got}`).toBeLessThan(share);
+  expect
+    .soft(Math.abs(got / wanted - 1), `${what}: wanted ${wanted}, got ${got}`)
+    .toBeLessThan(share);
 }
 
 /** The roots of the bare airframe, from how one step answers a nudge to each of `names`. */
@@ -47,7 +48,10 @@ function rootsOf(start, names) {
   const frequency = Math.hypot(pair.real, pair.imaginary);
   return {
     oscillation: { frequency, damping: -pair.real / frequency },
-    fastestFirst: physical.filter(({ imaginary }) => imaginary === 0).map(({ real }) => real).sort((a, b) => a - b),
+    fastestFirst: physical
+      .filter(({ imaginary }) => imaginary === 0)
+      .map(({ real }) => real)
+      .sort((a, b) => a - b),
   };
 }
 
@@ -56,9 +60,21 @@ describeReference('the light twin at 4,600 lb', () => {
     const modes = reference().modes_computed[name];
     const altM = modes.condition.alt_ft * M_PER_FT;
     const iasKt = modes.condition.tas_kt * Math.sqrt(standardAtmosphere(altM).densityKgM3 / 1.225);
-    const start = { altM, iasKt, flaps: name === 'approach' ? 1 : 0, gearDown: name === 'approach' };
+    const start = {
+      altM,
+      iasKt,
+      flaps: name === 'approach' ? 1 : 0,
+      gearDown: name === 'approach',
+    };
 
-    const pitch = rootsOf(start, ['vxMs', 'climbMs', 'pitchRad', 'pitchRateRadS', 'normalG', 'axialG']);
+    const pitch = rootsOf(start, [
+      'vxMs',
+      'climbMs',
+      'pitchRad',
+      'pitchRateRadS',
+      'normalG',
+      'axialG',
+    ]);
     const [slowRoot, fastRoot] = modes.short_period.real_roots_per_s;
     expectWithin(0.15, pitch.fastestFirst[0], fastRoot, 'fast short-period root');
     expectWithin(0.15, pitch.fastestFirst[1], slowRoot, 'slow short-period root');
@@ -111,7 +127,6 @@ describeReference('the light twin at 5,500 lb', () => {
     const targets = testPilot(flight, { iasKt: 100, bankDeg: 5 });
     fly(flight, 40);
     const speedKt = slowDown(flight, targets, 0.3, () => flight.controls.rudder === 1);
-console.log(speedKt, flight.controls, flight.state.betaRad*57, flight.state.stallWarning);
     expect(flight.state.normalG).toBeGreaterThan(0.9);
     expectWithin(0.1, speedKt, reference().book_1975_310.vmca_kias, 'minimum control speed');
   });
@@ -129,7 +144,12 @@ console.log(speedKt, flight.controls, flight.state.betaRad*57, flight.state.stal
 
   it('climbs at the book rate on two engines', () => {
     const wantedFpm = reference().book_1975_310.climb_two_engines_fpm;
-    expectWithin(0.1, climbFpm(-500, () => {}), wantedFpm, 'climb');
+    expectWithin(
+      0.1,
+      climbFpm(-500, () => {}),
+      wantedFpm,
+      'climb',
+    );
   });
 
   it('climbs within 100 fpm of the book on one engine, feathered', () => {
@@ -137,7 +157,6 @@ console.log(speedKt, flight.controls, flight.state.betaRad*57, flight.state.stal
       flight.controls.featherLeft = 1;
       targets.bankDeg = 2.5;
     });
-    console.log('oei', gotFpm);
     expect(Math.abs(gotFpm - reference().book_1975_310.climb_one_engine_fpm)).toBeLessThan(100);
   });
 

@@ -34,8 +34,18 @@ function drop(name) {
       loads.zN = -dragN * attitude.downZ;
       moveBody(mass, loads, attitude, state);
     }
-    note('rateDegS', deg(state.rollRateRadS) - row.p_deg_s, deg(state.pitchRateRadS) - row.q_deg_s, deg(state.yawRateRadS) - row.r_deg_s);
-    note('attitudeDeg', angleGap(state.rollRad, row.roll_deg), angleGap(state.pitchRad, row.pitch_deg), angleGap(state.yawRad, row.yaw_deg));
+    note(
+      'rateDegS',
+      deg(state.rollRateRadS) - row.p_deg_s,
+      deg(state.pitchRateRadS) - row.q_deg_s,
+      deg(state.yawRateRadS) - row.r_deg_s,
+    );
+    note(
+      'attitudeDeg',
+      angleGap(state.rollRad, row.roll_deg),
+      angleGap(state.pitchRad, row.pitch_deg),
+      angleGap(state.yawRad, row.yaw_deg),
+    );
     note('altFt', state.altM / M_PER_FT - row.alt_ft);
   }
   console.log(name, errors);
@@ -66,7 +76,12 @@ describeReference('the standard atmosphere', () => {
     expect(rows.at(-1).geometric_m).toBeGreaterThan(30_000);
     for (const row of rows) {
       const air = standardAtmosphere(row.geometric_m);
-      const ratios = [air.temperatureK / row.T_K, air.pressurePa / row.p_Pa, air.densityKgM3 / row.rho_kg_m3, air.soundSpeedMs / row.a_m_s];
+      const ratios = [
+        air.temperatureK / row.T_K,
+        air.pressurePa / row.p_Pa,
+        air.densityKgM3 / row.rho_kg_m3,
+        air.soundSpeedMs / row.a_m_s,
+      ];
       for (const ratio of ratios) expect(Math.abs(ratio - 1)).toBeLessThan(2e-4);
     }
   });

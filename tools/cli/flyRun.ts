@@ -7,6 +7,7 @@ import {
   type PresetName,
   type SimConditions,
 } from '../../src/services/weather/conditions';
+import { readSceneryFolder } from '../scenery/sceneryFolder';
 import type { FlyAttachment, FlyExtension } from './flyExtension';
 import { openTrace } from './flyTrace';
 import { printJson, startCpuClock } from './io';
@@ -79,12 +80,13 @@ function flyToEnd(flight: Flight, options: FlyOptions, hasAttachments: boolean) 
 export async function flyRuns(options: FlyOptions, extensions: FlyExtension[]): Promise<void> {
   const conditions = conditionsOf(options);
   const start = { kind: 'final', nm: options.nm, belowDeg: options.belowDeg } as const;
+  const { groundElevationM: ground } = await readSceneryFolder();
   const trace = options.trace === undefined ? undefined : openTrace(options.trace);
 
   for (let seed = options.seed; seed < options.seed + options.runs; seed++) {
     const attachments: FlyAttachment[] = [];
     try {
-      const flight = new Flight({ conditions, seed, start });
+      const flight = new Flight({ conditions, ground, seed, start });
       flight.engageAutopilot();
       for (const extension of extensions) {
         const attachment = await extension.attach(flight, options, conditions);

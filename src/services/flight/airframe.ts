@@ -49,6 +49,14 @@ export class Airframe {
     this.configuredFlaps = NaN;
   }
 
+  /** Returns a function that undoes a change of aircraft and a failed trim. */
+  save(): () => void {
+    const { state, controls, failures, attitude, flow, derivatives } = this;
+    const parts = [this, state, controls, failures, attitude, flow, derivatives];
+    const copies = parts.map((part) => ({ ...part }));
+    return () => parts.forEach((part, i) => Object.assign(part, copies[i]));
+  }
+
   step(): void {
     this.moveSurfaces();
     this.runEngines();

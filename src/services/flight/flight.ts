@@ -1,4 +1,4 @@
-import { clamp, lerp, wrapRad } from '../../utils/math';
+import { lerp, wrapRad } from '../../utils/math';
 import { receiveIls } from '../airport/ils';
 import { airfieldElevationM, type GroundElevation } from '../airport/runway';
 import type { SimConditions } from '../weather/conditions';
@@ -124,18 +124,12 @@ export class Flight {
    * so does the autopilot. If the aircraft cannot be trimmed it throws why, and nothing changes.
    */
   start(start: Start, aircraft = this.aircraft): void {
-    const { airframe } = this;
-    const before = this.aircraft;
-    const live = [airframe.state, airframe.controls, airframe.failures];
-    const saved = live.map((part) => ({ ...part }));
+    const restore = this.airframe.save();
     try {
-      airframe.setAircraft(aircraft);
+      this.airframe.setAircraft(aircraft);
       this.begin(start);
     } catch (error) {
-      airframe.setAircraft(before);
-      live.forEach((part, i) => Object.assign(part, saved[i]));
-      airframe.attitude.setEuler(airframe.state);
-      airframe.sense();
+      restore();
       throw error;
     }
   }
@@ -200,7 +194,7 @@ export class Flight {
 
   /** Flies the time that a frame took. */
   advance(wallS: number): void {
-    this.unflownS += clamp(wallS, 0, LONGEST_FRAME_S);
+    if (wallS > 0) this.unflownS += Math.min(wallS, LONGEST_FRAME_S);
     while (this.unflownS >= STEP_S) {
       this.unflownS -= STEP_S;
       this.step();

@@ -2,13 +2,15 @@ import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Flight } from '../../services/flight/flight';
 import { useReading } from '../instruments/live';
-import type { Insets, PanelLayout } from '../instruments/panelLayout';
+import {
+  CONSOLE_GAP_PT as GAP_PT,
+  type Insets,
+  type PanelLayout,
+} from '../instruments/panelLayout';
 import { colors, space, TOUCH_PT } from '../ui/theme';
 import { RudderSlider, StickPad } from './flightControls';
 import { Key } from './Key';
 import { FlapLever, Throttle, TrimWheel } from './levers';
-
-const GAP_PT = 2;
 
 interface Props {
   flight: Flight;
@@ -77,32 +79,18 @@ function StickConsole({ flight, layout: { consoleWidthPt, leverPt } }: Props) {
 /** Power and rudder under the left thumb, the stick under the right. */
 export const Consoles = memo(function Consoles({ insets, ...props }: Props & { insets: Insets }) {
   const both = [styles.console, { paddingBottom: insets.bottom + space.xs }];
-  const { landscape } = props.layout;
+
   return (
     <>
-      <View
-        style={[
-          both,
-          landscape && styles.raisedLeft,
-          { left: 0, paddingLeft: insets.left + space.xs },
-        ]}
-      >
+      <View style={[both, { left: 0, paddingLeft: insets.left + space.xs }]}>
         <PowerConsole {...props} />
       </View>
-      <View
-        style={[
-          both,
-          landscape && styles.raisedRight,
-          { right: 0, paddingRight: insets.right + space.xs },
-        ]}
-      >
+      <View style={[both, { right: 0, paddingRight: insets.right + space.xs }]}>
         <StickConsole {...props} />
       </View>
     </>
   );
 });
-
-const raised = { borderTopWidth: 2, borderColor: colors.raised };
 
 const styles = StyleSheet.create({
   console: {
@@ -110,10 +98,11 @@ const styles = StyleSheet.create({
     bottom: 0,
     padding: space.xs,
     gap: GAP_PT,
+    borderTopLeftRadius: space.s,
+    borderTopRightRadius: space.s,
     backgroundColor: colors.panel,
   },
-  raisedLeft: { ...raised, borderTopRightRadius: space.s },
-  raisedRight: { ...raised, borderTopLeftRadius: space.s },
+
   row: { flexDirection: 'row', gap: GAP_PT },
   column: { gap: GAP_PT },
 });

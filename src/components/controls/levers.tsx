@@ -29,9 +29,10 @@ export function Throttle(props: LeverProps & { lever: keyof typeof THROTTLES; li
       <Placard style={styles.top}>Full</Placard>
       <Placard style={styles.bottom}>Idle</Placard>
       <Moving
-        style={[centred(widthPt - 6, KNOB_PT - 4), parts.grip, styles.knob]}
+        style={[centred(widthPt - 6, KNOB_PT), parts.grip, styles.knob]}
         yPt={(readings) => (1 - 2 * readings.controls[lever]) * throwPt(heightPt)}
       >
+        <Placard style={styles.knobName}>Power</Placard>
         <LiveText
           testID={lever}
           text={(readings) => `${Math.round(100 * readings.controls[lever])}%`}
@@ -111,7 +112,8 @@ export function TrimWheel({ controls, widthPt }: Omit<LeverProps, 'heightPt'>) {
 const styles = StyleSheet.create({
   top: { top: 3, alignSelf: 'center' },
   bottom: { bottom: 3, alignSelf: 'center' },
-  knob: { justifyContent: 'center' },
+  knob: { justifyContent: 'flex-end' },
+  knobName: { top: 0, alignSelf: 'center', letterSpacing: 0, color: colors.text },
   setting: { fontSize: 11, lineHeight: 14, color: colors.text },
   flapHandle: { justifyContent: 'flex-end', borderRadius: 3, backgroundColor: '#d9d0bf' },
   flapName: { top: 2, alignSelf: 'center', color: colors.onAccent },

@@ -24,6 +24,8 @@ import { Tape, TAPE_HALF_PT, TAPE_WIDTH_PT } from './Tape';
 const FLIGHT_PATH_VECTOR = `${circlePath(0, 0, 7)}M-7 0h-13M7 0h13M0-7v-7`;
 const BORESIGHT = 'M-16 0h8l4 5l4-5l4 5l4-5h8';
 const EDGE_PT = 20;
+/** The bank and localizer scales have this much of the bottom of the view to themselves. */
+const SCALES_PT = 44;
 
 const oneDecimal = (value: number) => (Math.round(value * 10) / 10).toFixed(1);
 const alphaText = ({ alphaRad }: Readings) => `AOA ${oneDecimal(alphaRad / RAD_PER_DEG)}`;
@@ -58,10 +60,12 @@ function FlightPathVector({ view }: { view: ViewGeometry }) {
   );
 }
 
-function Call({ yPt }: { yPt: number }) {
+function Call({ xPt, yPt }: { xPt: number; yPt: number }) {
   const call = useReading((readings) => readings.call);
   if (!call) return null;
-  return <LiveText text={() => call} style={[textAt(0, yPt, 96), hudStyles.backed, styles.call]} />;
+  return (
+    <LiveText text={() => call} style={[textAt(xPt, yPt, 84), hudStyles.backed, styles.call]} />
+  );
 }
 
 function Modes({ yPt }: { yPt: number }) {
@@ -85,13 +89,28 @@ export const Hud = memo(function Hud({ view, clearTopPt }: Props) {
   const ceilingPt = clearTopPt - view.boresightYPt;
   const tapeYPt = Math.max(floorPt * 0.2, ceilingPt + TAPE_HALF_PT + LINE_PT + 4);
   const innerPt = tapeXPt - TAPE_WIDTH_PT / 2;
+  const ladderPt = innerPt - 18;
   const overTapePt = -TAPE_HALF_PT - LINE_PT - 2;
   const climb = climbText(verticalSpeed);
   const radioHeight = radioHeightText(altitude);
   return (
     <View role="img" aria-label="Head-up display" style={[styles.glass, { height: view.heightPt }]}>
       <View style={[hudStyles.anchor, { left: view.widthPt / 2, top: view.boresightYPt }]}>
-        <PitchLadder focalPt={view.focalPt} halfWidthPt={innerPt - 18} />
+        <View
+          style={[
+            styles.ladderWindow,
+            {
+              left: -ladderPt,
+              width: 2 * ladderPt,
+              top: ceilingPt,
+              height: floorPt - SCALES_PT - ceilingPt,
+            },
+          ]}
+        >
+          <View style={[hudStyles.anchor, { left: ladderPt, top: -ceilingPt }]}>
+            <PitchLadder focalPt={view.focalPt} halfWidthPt={ladderPt} />
+          </View>
+        </View>
         <Stroke path={BORESIGHT} reachPt={[16, 5]} />
         <FlightPathVector view={view} />
         <View style={[hudStyles.anchor, { left: -tapeXPt, top: tapeYPt }]}>
@@ -123,7 +142,7 @@ export const Hud = memo(function Hud({ view, clearTopPt }: Props) {
         <GlideslopeScale left={innerPt - 10} top={tapeYPt} />
         <BankScale left={0} top={floorPt - 30} />
         <LocalizerScale left={0} top={floorPt - 11} />
-        <Call yPt={floorPt - 58} />
+        <Call xPt={innerPt - 12} yPt={floorPt - 12} />
       </View>
     </View>
   );
@@ -131,5 +150,6 @@ export const Hud = memo(function Hud({ view, clearTopPt }: Props) {
 
 const styles = StyleSheet.create({
   glass: { position: 'absolute', width: '100%', overflow: 'hidden', pointerEvents: 'none' },
+  ladderWindow: { position: 'absolute', overflow: 'hidden' },
   call: { fontSize: 15 },
 });

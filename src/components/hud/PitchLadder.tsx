@@ -1,4 +1,5 @@
 import { GLIDE_PATH_DEG } from '../../services/airport/runway';
+import { clamp } from '../../utils/math';
 import { RAD_PER_DEG } from '../../utils/units';
 import { steps } from '../instruments/drawing';
 import { LiveText, Moving, useReading } from '../instruments/live';
@@ -31,24 +32,34 @@ function Rung({ focalPt, index }: Props & { index: number }) {
   return (
     <Moving style={hudStyles.anchor} yPt={placeAt(focalPt, elevationDeg)}>
       <Stroke path={elevationDeg > 0 ? ABOVE : BELOW} reachPt={[62, 5]} />
-      <LiveText text={() => String(elevationDeg)} style={textAt(-76, 0, 26)} />
+      {[-76, 76].map((xPt) => (
+        <LiveText key={xPt} text={() => String(elevationDeg)} style={textAt(xPt, 0, 26)} />
+      ))}
     </Moving>
   );
 }
 
-/** The horizon, the glide path's angle and the rungs, each lying on the scene's own angle. */
+/**
+ * The horizon, the glide path's angle and the rungs, each lying on the scene's own angle. They
+ * follow the drift, so that in a crosswind their gap stays over the runway.
+ */
 export function PitchLadder({ focalPt, halfWidthPt }: Props & { halfWidthPt: number }) {
+  const driftPt = ({ trackRad, yawRad }: Readings) =>
+    clamp(focalPt * Math.sin(trackRad - yawRad), -halfWidthPt, halfWidthPt);
+  const reachPt = 2 * halfWidthPt;
   return (
     <Moving style={hudStyles.anchor} turnDeg={({ rollRad }) => -rollRad / RAD_PER_DEG}>
-      <Moving testID="hud-horizon" style={hudStyles.anchor} yPt={placeAt(focalPt, 0)}>
-        <Stroke path={`M${-halfWidthPt} 0H-22M22 0H${halfWidthPt}`} reachPt={[halfWidthPt, 1]} />
+      <Moving style={hudStyles.anchor} xPt={driftPt}>
+        <Moving testID="hud-horizon" style={hudStyles.anchor} yPt={placeAt(focalPt, 0)}>
+          <Stroke path={`M${-reachPt} 0H-22M22 0H${reachPt}`} reachPt={[reachPt, 1]} />
+        </Moving>
+        <Moving style={hudStyles.anchor} yPt={placeAt(focalPt, -GLIDE_PATH_DEG)}>
+          <Stroke path={GLIDE_PATH} reachPt={[76, 1]} />
+        </Moving>
+        {steps(0, RUNGS - 1, 1).map((index) => (
+          <Rung key={index} focalPt={focalPt} index={index} />
+        ))}
       </Moving>
-      <Moving style={hudStyles.anchor} yPt={placeAt(focalPt, -GLIDE_PATH_DEG)}>
-        <Stroke path={GLIDE_PATH} reachPt={[76, 1]} />
-      </Moving>
-      {steps(0, RUNGS - 1, 1).map((index) => (
-        <Rung key={index} focalPt={focalPt} index={index} />
-      ))}
     </Moving>
   );
 }

@@ -2,7 +2,7 @@ import { createContext, useContext, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';
 import { colors, fonts } from '../ui/theme';
-import { onDial, ticksPath } from './drawing';
+import { circlePath, onDial, ticksPath } from './drawing';
 import { LiveText, Moving } from './live';
 import { cockpitColors } from './palette';
 import type { Reading } from './readings';
@@ -11,18 +11,28 @@ import type { Reading } from './readings';
 const ScaleContext = createContext(1);
 export const useDialScale = () => useContext(ScaleContext);
 
+const SCREWS = [-42, 42]
+  .flatMap((x) => [-42, 42].map((y) => `${circlePath(x, y, 3.2)}m1 2l4.4-4`))
+  .join('');
+
 export interface DialProps {
   sizePt: number;
 }
 
 export function Dial({ sizePt, name, children }: PropsWithChildren<DialProps & { name: string }>) {
   return (
-    <View role="img" aria-label={name} style={[styles.case, { width: sizePt, height: sizePt }]}>
+    <View role="img" aria-label={name} style={[styles.plate, { width: sizePt, height: sizePt }]}>
       <ScaleContext value={sizePt / 100}>
-        {children}
+        <View style={styles.face}>{children}</View>
         <Layer>
-          <Circle r={49} fill="none" stroke={cockpitColors.bezel} strokeWidth={3.4} />
-          <Circle r={47.2} fill="none" stroke={cockpitColors.face} strokeWidth={0.8} />
+          <Path
+            d={SCREWS}
+            fill={cockpitColors.bezel}
+            stroke={cockpitColors.face}
+            strokeWidth={0.8}
+          />
+          <Circle r={48.4} fill="none" stroke={cockpitColors.bezel} strokeWidth={3} />
+          <Circle r={46.9} fill="none" stroke={cockpitColors.face} strokeWidth={0.8} />
         </Layer>
       </ScaleContext>
     </View>
@@ -112,14 +122,15 @@ export function Counter({ text, testID }: { text: Reading<string>; testID: strin
       <LiveText
         testID={testID}
         text={text}
-        style={[styles.digits, { fontSize, lineHeight: fontSize + 2, minWidth: 2.3 * fontSize }]}
+        style={[styles.digits, { fontSize, lineHeight: fontSize + 2, minWidth: 1.9 * fontSize }]}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  case: { borderRadius: 999, overflow: 'hidden', backgroundColor: cockpitColors.face },
+  plate: { borderRadius: '9%', backgroundColor: colors.ground },
+  face: { flex: 1, borderRadius: '50%', overflow: 'hidden', backgroundColor: cockpitColors.face },
   counter: {
     position: 'absolute',
     alignSelf: 'center',

@@ -13,9 +13,9 @@ const BASIC_T = [
 
 export const InstrumentPanel = memo(function InstrumentPanel({ layout }: { layout: PanelLayout }) {
   return (
-    <View style={styles.rows}>
+    <View style={[styles.rows, { height: layout.dialsPt }]}>
       {(layout.twoDialRows ? BASIC_T : ONE_ROW).map((dials, row) => (
-        <View key={row} style={[styles.row, layout.twoDialRows && styles.spread]}>
+        <View key={row} style={styles.row}>
           {dials.map((Instrument, column) => (
             <Instrument key={column} sizePt={layout.dialPt} />
           ))}
@@ -26,7 +26,6 @@ export const InstrumentPanel = memo(function InstrumentPanel({ layout }: { layou
 });
 
 const styles = StyleSheet.create({
-  rows: { paddingTop: 2, gap: DIAL_GAP_PT },
-  row: { flexDirection: 'row', justifyContent: 'center', gap: DIAL_GAP_PT },
-  spread: { justifyContent: 'space-evenly' },
+  rows: { justifyContent: 'center', gap: DIAL_GAP_PT },
+  row: { flexDirection: 'row', justifyContent: 'space-evenly' },
 });

@@ -9,7 +9,7 @@ import { cockpitColors } from './palette';
 import { altitudeText, climbText, radioHeightText, speedText, useScales } from './readouts';
 
 /** The approach speeds get more of the face than the cruise does. */
-const airspeedDeg = (kt: number) => interpolate([0, 40, 120, 250], [0, 25, 165, 335], kt);
+const airspeedDeg = (kt: number) => interpolate([0, 40, 120, 160, 240], [0, 40, 180, 243, 328], kt);
 const airspeedArc = (fromKt: number, toKt: number, radius: number) =>
   arcPath(airspeedDeg(fromKt), airspeedDeg(toKt), radius);
 

@@ -9,9 +9,9 @@ export interface WindowSize {
 export const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 export type Insets = typeof NO_INSETS;
 
-export const TOP_BAR_PT = TOUCH_PT + space.xs;
 export const GLARESHIELD_PT = 22;
 export const DIAL_GAP_PT = 3;
+export const CONSOLE_GAP_PT = 2;
 
 /** Below this width the keys of the top bar need two rows and the dials a row of their own. */
 const LANDSCAPE_MIN_WIDTH_PT = 620;
@@ -25,10 +25,15 @@ export interface PanelLayout {
   /** From the top of the glareshield to the bottom of the window. */
   heightPt: number;
   dialPt: number;
+  /** The height of the part of the panel that holds the dials. */
+  dialsPt: number;
   twoDialRows: boolean;
   consoleWidthPt: number;
   /** The height of the stick's pad and of the throttles. */
   leverPt: number;
+  /** How far a console stands above the glareshield, and the width it takes beside the dials. */
+  consoleRisePt: number;
+  sidePt: number;
 }
 
 const dialsFitting = (widthPt: number, count: number) =>
@@ -38,28 +43,31 @@ export function panelLayoutFor({ width, height }: WindowSize, insets: Insets): P
   const usablePt = width - insets.left - insets.right;
   const landscape = width > height && usablePt >= LANDSCAPE_MIN_WIDTH_PT;
   const tablet = Math.min(width, height) >= TABLET_MIN_SIDE_PT;
-  const edgesPt = GLARESHIELD_PT + space.xs + insets.bottom;
+  const twoDialRows = !landscape && !tablet && height >= TWO_DIAL_ROWS_MIN_HEIGHT_PT;
 
-  if (landscape) {
-    const leverPt = tablet ? 176 : 136;
-    const roomPt = usablePt - 2 * (leverPt + 2 * space.xs);
-    const dialPt = Math.min(dialsFitting(roomPt, DIALS_IN_ONE_ROW), Math.round(height * 0.22));
-    const heightPt = edgesPt + Math.max(dialPt, tablet ? leverPt + TOP_BAR_PT + space.xs : 0);
-    return { landscape, heightPt, dialPt, twoDialRows: false, consoleWidthPt: leverPt, leverPt };
-  }
-
-  const twoDialRows = !tablet && height >= TWO_DIAL_ROWS_MIN_HEIGHT_PT;
-  const dialPt = twoDialRows
-    ? Math.min(dialsFitting(usablePt, 3), Math.round(height * 0.118))
-    : Math.min(dialsFitting(usablePt, DIALS_IN_ONE_ROW), Math.round(height * 0.15));
   const leverPt = tablet ? 176 : 136;
-  const dialsPt = (twoDialRows ? 2 : 1) * (dialPt + DIAL_GAP_PT);
+  const consolePt = leverPt + CONSOLE_GAP_PT + TOUCH_PT + 2 * space.xs;
+  const consoleWidthPt = landscape
+    ? leverPt
+    : clamp((usablePt - space.l) / 2, leverPt, leverPt + TOUCH_PT);
+  const sidePt = landscape ? consoleWidthPt + 2 * space.xs : 0;
+
+  const dialPt = Math.min(
+    dialsFitting(usablePt - 2 * sidePt, twoDialRows ? 3 : DIALS_IN_ONE_ROW),
+    Math.round(height * (landscape ? 0.22 : 0.118)),
+  );
+  const dialsPt = (twoDialRows ? 2 : 1) * (dialPt + DIAL_GAP_PT) + DIAL_GAP_PT;
+  const beside = tablet ? Math.max(dialsPt, consolePt) : dialsPt;
+  const panelPt = GLARESHIELD_PT + (landscape ? beside : dialsPt + consolePt);
   return {
     landscape,
-    heightPt: edgesPt + dialsPt + leverPt + TOP_BAR_PT + space.xs,
+    heightPt: panelPt + insets.bottom,
     dialPt,
+    dialsPt: landscape ? beside : dialsPt,
     twoDialRows,
-    consoleWidthPt: clamp((usablePt - space.xl) / 2, leverPt, leverPt + TOUCH_PT),
+    consoleWidthPt,
+    consoleRisePt: Math.max(consolePt - panelPt, 0),
     leverPt,
+    sidePt,
   };
 }

@@ -1,5 +1,6 @@
 import { RAD_PER_DEG } from '../../utils/units';
-import { NO_INSETS, panelLayoutFor, TOP_BAR_PT, type WindowSize } from '../instruments/panelLayout';
+import { NO_INSETS, panelLayoutFor, type WindowSize } from '../instruments/panelLayout';
+import { TOUCH_PT } from '../ui/theme';
 
 /** A pinhole projection onto the window above the glareshield, shared by the scene and the HUD. */
 export interface ViewGeometry {
@@ -16,19 +17,20 @@ const LANDSCAPE_FIELD_DEG = 60;
 const PORTRAIT_FIELD_DEG = 42;
 /** The glareshield hides what is steeper than this below the horizon, at the approach pitch. */
 const CUT_OFF_DEG = 15;
-const APPROACH_PITCH_DEG = 1.2;
+const APPROACH_PITCH_DEG = 0.8;
 
 const tanDeg = (angleDeg: number) => Math.tan(angleDeg * RAD_PER_DEG);
 
 export function viewGeometryFor(window: WindowSize, insets = NO_INSETS): ViewGeometry {
   const { landscape, heightPt: panelPt } = panelLayoutFor(window, insets);
-  const heightPt = Math.max(window.height - panelPt, 2 * TOP_BAR_PT);
+  const keysPt = insets.top + TOUCH_PT;
+  const heightPt = Math.max(window.height - panelPt, 2 * keysPt);
   const noseToGlareshield = tanDeg(CUT_OFF_DEG + APPROACH_PITCH_DEG);
   const fieldDeg = landscape ? LANDSCAPE_FIELD_DEG : PORTRAIT_FIELD_DEG;
   // A very low window widens the field, or the horizon would go behind the top bar.
   const focalPt = Math.min(
     window.width / 2 / tanDeg(fieldDeg / 2),
-    (heightPt - TOP_BAR_PT) / noseToGlareshield,
+    (heightPt - keysPt) / noseToGlareshield,
   );
   return {
     widthPt: window.width,

@@ -1,14 +1,14 @@
 import { DrawerActions, useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Key } from '../../components/controls/Key';
-import type { Insets } from '../../components/instruments/panelLayout';
 import { Text } from '../../components/ui/Text';
-import { colors, RADIUS, space, TOUCH_PT } from '../../components/ui/theme';
+import { colors, RADIUS, space } from '../../components/ui/theme';
 import { hudToggled, presetChosen } from '../../redux/conditions';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { activePreset, PRESET_NAMES } from '../../services/weather/conditions';
 import { runwayVisualRangeM } from '../../services/weather/visibility';
 import { FLY_MODES, HIGHEST_RVR_M, type FlyActions, type FlyStatus } from './FlightSession';
+import type { CockpitLayout } from './useCockpitLayout';
 
 const MODE_LABELS = { demo: 'Demo', autopilot: 'Autopilot', hand: 'Hand-fly' };
 const PRESET_LABELS = { day: 'Day', dusk: 'Dusk', night: 'Night', cat2: 'CAT II fog' };
@@ -22,23 +22,19 @@ interface Props {
   actions: FlyActions;
   sheet: Sheet | undefined;
   onSheet(sheet: Sheet | undefined): void;
-  oneRow: boolean;
-  widthPt: number;
-  insets: Insets;
+  cockpit: CockpitLayout;
 }
 
-/** Where the keys end, from the top of the window. */
-export const topBarBottomPt = (oneRow: boolean, insets: Insets) =>
-  insets.top + (oneRow ? 1 : 2) * TOUCH_PT;
-
-export function TopBar({ status, actions, sheet, onSheet, oneRow, widthPt, insets }: Props) {
+export function TopBar({ status, actions, sheet, onSheet, cockpit }: Props) {
+  const { insets, view, sideSheetPt } = cockpit;
+  const oneRow = cockpit.layout.landscape;
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const conditions = useAppSelector((state) => state.conditions);
   const preset = activePreset(conditions);
   const rvrM = runwayVisualRangeM(conditions);
   const waiting = status.mode === undefined;
-  const cramped = oneRow && widthPt - insets.left - insets.right < ROOMY_ROW_PT;
+  const cramped = oneRow && view.widthPt - insets.left - insets.right < ROOMY_ROW_PT;
   const wide = !oneRow && styles.grow;
   return (
     <View style={[styles.bar, { top: insets.top, left: insets.left + 3, right: insets.right + 3 }]}>
@@ -86,7 +82,7 @@ export function TopBar({ status, actions, sheet, onSheet, oneRow, widthPt, inset
           />
         </View>
       </View>
-      <View style={styles.tags}>
+      <View style={[styles.tags, sheet === 'instructor' && { marginRight: sideSheetPt }]}>
         {waiting && (
           <Text
             variant="label"

@@ -1,26 +1,17 @@
 import { z } from 'zod';
+import { designFields } from '../designRecord';
 import { CONTROLS_PER_SURFACE } from './bezier';
 import { LEAST_POINTS } from './datRows';
 
-export const CONDITION_LIMITS = {
-  reynolds: { min: 2e4, max: 1e8 },
-  mach: { min: 0, max: 0.9 },
-  alphaDeg: { min: -30, max: 30 },
-  stepDeg: { min: 0.1, max: 10 },
-};
-
-const within = ({ min, max }: { min: number; max: number }) => {
-  const message = `Give a number from ${min} to ${max}.`;
-  return z.number(message).min(min, message).max(max, message);
-};
+const angleDeg = z.number().min(-30).max(30);
 
 export const conditionsSchema = z
   .object({
-    reynolds: within(CONDITION_LIMITS.reynolds),
-    mach: within(CONDITION_LIMITS.mach),
-    fromDeg: within(CONDITION_LIMITS.alphaDeg),
-    toDeg: within(CONDITION_LIMITS.alphaDeg),
-    stepDeg: within(CONDITION_LIMITS.stepDeg),
+    reynolds: z.number().min(2e4).max(1e8),
+    mach: z.number().min(0).max(0.9),
+    fromDeg: angleDeg,
+    toDeg: angleDeg,
+    stepDeg: z.number().min(0.1).max(10),
   })
   .refine(({ fromDeg, toDeg }) => fromDeg <= toDeg, {
     path: ['toDeg'],
@@ -55,7 +46,7 @@ const analysisSchema = z.object({
   /** By ascending angle. */
   polar: z.array(polarPointSchema),
   unconvergedDeg: z.array(z.number()),
-  /** Angles with supersonic flow on the section. Only those where it stays at the nose are in the polar. */
+  /** Angles with supersonic flow. Only those with a small pocket of it are in the polar. */
   supersonicDeg: z.array(z.number()),
   /** Where the pressures are given, in the outline's order. */
   pressureX: z.array(z.number()),
@@ -66,8 +57,7 @@ const analysisSchema = z.object({
 export type Analysis = z.infer<typeof analysisSchema>;
 
 export const airfoilSchema = z.object({
-  id: z.string().min(1),
-  name: z.string(),
+  ...designFields,
   source: z.enum(['naca', 'bezier', 'dat']),
   nacaCode: z.string().optional(),
   controlPoints: z

@@ -1,6 +1,9 @@
+import type { Job } from '../../../utils/job';
 import { RAD_PER_DEG } from '../../../utils/units';
+import type { Airfoil } from '../airfoil/airfoil';
+import type { PolarProgress } from '../airfoil/analyseAirfoil';
 import { inducedDragOf, liftOf, solveLattice } from './lattice';
-import { CRUISE_CL, type Section } from './section';
+import { CRUISE_CL, findSection, type Section } from './section';
 import { aspectRatioOf, type Planform, type WingResults } from './wing';
 
 /** A pointed tip's local lift grows without limit; its last sliver does not stall the wing. */
@@ -45,4 +48,13 @@ export function analyseWing(planform: Planform, section: Section): WingResults {
       clStall: (2 * stall[i]) / chord,
     })),
   };
+}
+
+/** Kept so that trying planform after planform solves an airfoil's polar only once. */
+const sections = new WeakMap<Airfoil, Section>();
+
+export function* analyseWingWith(airfoil: Airfoil, planform: Planform): Job<WingResults, PolarProgress> {
+  const section = sections.get(airfoil) ?? (yield* findSection(airfoil));
+  sections.set(airfoil, section);
+  return analyseWing(planform, section);
 }

@@ -1,27 +1,15 @@
 import { z } from 'zod';
-
-export const PLANFORM_LIMITS = {
-  spanM: { min: 0.1, max: 120 },
-  rootChordM: { min: 0.02, max: 30 },
-  tipChordM: { min: 0, max: 30 },
-  sweepDeg: { min: -45, max: 60 },
-  twistDeg: { min: -10, max: 10 },
-};
-
-const within = ({ min, max }: { min: number; max: number }) => {
-  const message = `Give a number from ${min} to ${max}.`;
-  return z.number(message).min(min, message).max(max, message);
-};
+import { designFields } from '../designRecord';
 
 export const planformSchema = z
   .object({
-    spanM: within(PLANFORM_LIMITS.spanM),
-    rootChordM: within(PLANFORM_LIMITS.rootChordM),
-    tipChordM: within(PLANFORM_LIMITS.tipChordM),
+    spanM: z.number().min(0.1).max(120),
+    rootChordM: z.number().min(0.02).max(30),
+    tipChordM: z.number().min(0).max(30),
     /** At the quarter chord. */
-    sweepDeg: within(PLANFORM_LIMITS.sweepDeg),
+    sweepDeg: z.number().min(-45).max(60),
     /** Tip minus root, linear along the span: negative is washout. */
-    twistDeg: within(PLANFORM_LIMITS.twistDeg),
+    twistDeg: z.number().min(-10).max(10),
   })
   .refine(({ rootChordM, tipChordM }) => tipChordM <= rootChordM, {
     path: ['tipChordM'],
@@ -52,10 +40,9 @@ const resultsSchema = z.object({
 export type WingResults = z.infer<typeof resultsSchema>;
 
 export const wingSchema = planformSchema.safeExtend({
-  id: z.string().min(1),
-  name: z.string(),
+  ...designFields,
   /** The wing is invalid while no saved airfoil has this id. */
-  airfoilId: z.string(),
+  airfoilId: z.string().min(1, 'Choose an airfoil.'),
   /** Absent until the wing is analysed, and again once its airfoil changes or is deleted. */
   results: resultsSchema.optional(),
 });

@@ -6,7 +6,10 @@ import { byName, createStoredCollection } from './stored';
 /** The airfoil with this id has another shape or polar than before. */
 export const airfoilChanged = createAction<string>('wings/airfoilChanged');
 
-const collection = createStoredCollection({ name: 'wings', label: 'wing', schema: wingSchema }, byName);
+const collection = createStoredCollection(
+  { name: 'wings', label: 'wing', schema: wingSchema },
+  byName,
+);
 
 /** A wing's results last only as long as the airfoil that they came from. */
 const reducer: typeof collection.reducer = (state, action) => {

@@ -3,7 +3,11 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { controlPolygons, MAX_CONTROL_HEIGHT, moveControlPoint } from '../../services/labs/airfoil/bezier';
+import {
+  controlPolygons,
+  MAX_CONTROL_HEIGHT,
+  moveControlPoint,
+} from '../../services/labs/airfoil/bezier';
 import { distance, type Outline, type Point } from '../../services/labs/airfoil/outline';
 import { colors, RADIUS, TOUCH_PT } from '../ui/theme';
 
@@ -26,7 +30,10 @@ export function BezierCanvas({ controlPoints, outline, onChange }: Props) {
   const heightPt = 2 * (MAX_CONTROL_HEIGHT * chordPt + MARGIN_PT);
   const xPt = ({ x }: Point) => MARGIN_PT + x * chordPt;
   const yPt = ({ y }: Point) => heightPt / 2 - y * chordPt;
-  const inChords = ({ x, y }: Point) => ({ x: (x - MARGIN_PT) / chordPt, y: (heightPt / 2 - y) / chordPt });
+  const inChords = ({ x, y }: Point) => ({
+    x: (x - MARGIN_PT) / chordPt,
+    y: (heightPt / 2 - y) / chordPt,
+  });
 
   function take(touch: Point) {
     const reaches = controlPoints.map((point) => distance(point, touch) * chordPt);
@@ -66,7 +73,13 @@ export function BezierCanvas({ controlPoints, outline, onChange }: Props) {
           <Path d={pathOf(outline)} fill={colors.raised} stroke={colors.text} strokeWidth={1.5} />
           <Path d={polygons} fill="none" stroke={colors.muted} strokeDasharray="3 4" />
           {controlPoints.map((point, i) => (
-            <Circle key={i} cx={xPt(point)} cy={yPt(point)} r={i === held ? 13 : 7} fill={colors.accent} />
+            <Circle
+              key={i}
+              cx={xPt(point)}
+              cy={yPt(point)}
+              r={i === held ? 13 : 7}
+              fill={colors.accent}
+            />
           ))}
         </Svg>
       </View>
@@ -75,5 +88,11 @@ export function BezierCanvas({ controlPoints, outline, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  canvas: { width: '100%', maxWidth: MAX_WIDTH_PT, alignSelf: 'center', borderRadius: RADIUS, backgroundColor: colors.panel },
+  canvas: {
+    width: '100%',
+    maxWidth: MAX_WIDTH_PT,
+    alignSelf: 'center',
+    borderRadius: RADIUS,
+    backgroundColor: colors.panel,
+  },
 });

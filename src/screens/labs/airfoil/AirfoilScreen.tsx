@@ -12,7 +12,11 @@ import { airfoils } from '../../../redux/airfoils';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { airfoilChanged } from '../../../redux/wings';
 import type { Airfoil, Analysis, PolarConditions } from '../../../services/labs/airfoil/airfoil';
-import { airfoilDraftSchema, FIRST_AIRFOIL, type Shape } from '../../../services/labs/airfoil/airfoilDraft';
+import {
+  airfoilDraftSchema,
+  FIRST_AIRFOIL,
+  type Shape,
+} from '../../../services/labs/airfoil/airfoilDraft';
 import { analyseAirfoil, type PolarProgress } from '../../../services/labs/airfoil/analyseAirfoil';
 import { MAX_NAME_LENGTH } from '../../../services/labs/designRecord';
 import { PolarResults } from './PolarResults';
@@ -51,7 +55,9 @@ function AirfoilEditor({ id }: { id: string }) {
 
   function analyse() {
     setJobCurrent(true);
-    job.start(analyseAirfoil(draft.coords, draft.conditions), (analysis) => form.change({ analysis }));
+    job.start(analyseAirfoil(draft.coords, draft.conditions), (analysis) =>
+      form.change({ analysis }),
+    );
   }
 
   function save(airfoil: Airfoil) {
@@ -83,7 +89,13 @@ function AirfoilEditor({ id }: { id: string }) {
       {analysis && !draft.analysis && !job.running && (
         <Text tone="muted">Cancelled. The points below are not saved with the airfoil.</Text>
       )}
-      {analysis && <PolarResults analysis={analysis} stepDeg={draft.conditions.stepDeg} finished={analysis === draft.analysis} />}
+      {analysis && (
+        <PolarResults
+          analysis={analysis}
+          stepDeg={draft.conditions.stepDeg}
+          finished={analysis === draft.analysis}
+        />
+      )}
     </DesignFrame>
   );
 }

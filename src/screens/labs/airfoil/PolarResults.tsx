@@ -37,8 +37,14 @@ function Cautions({ analysis, stepDeg }: Omit<Props, 'finished'>) {
   const solved = new Set(polar.map(({ alphaDeg }) => alphaDeg));
   const cautions: [number[], string][] = [
     [unconvergedDeg, 'Left out, as the solution did not converge'],
-    [supersonicDeg.filter((angle) => !solved.has(angle)), 'Left out, as supersonic flow on the section is beyond this method'],
-    [supersonicDeg.filter((angle) => solved.has(angle)), 'Beyond this method, with a small supersonic pocket whose shock it ignores'],
+    [
+      supersonicDeg.filter((angle) => !solved.has(angle)),
+      'Left out, as supersonic flow on the section is beyond this method',
+    ],
+    [
+      supersonicDeg.filter((angle) => solved.has(angle)),
+      'Beyond this method, with a small supersonic pocket whose shock it ignores',
+    ],
   ];
   return cautions.map(([angles, words]) =>
     angles.length === 0 ? null : (
@@ -58,7 +64,10 @@ function Peaks({ polar }: { polar: PolarPoint[] }) {
       <Figure label="Stall angle" value={describeStall(polar)} />
       <Figure label={stallDeg === null ? 'Highest CL' : 'CLmax'} value={fixed(clMax, 3)} />
       <Figure label="Least CD" value={fixed(Math.min(...polar.map(({ cd }) => cd)), 5)} />
-      <Figure label="Best lift to drag" value={`${fixed(best.cl / best.cd, 0)} at ${best.alphaDeg}°`} />
+      <Figure
+        label="Best lift to drag"
+        value={`${fixed(best.cl / best.cd, 0)} at ${best.alphaDeg}°`}
+      />
     </>
   );
 }
@@ -72,9 +81,24 @@ export const PolarResults = memo(function PolarResults({ analysis, stepDeg, fini
         <Cautions analysis={analysis} stepDeg={stepDeg} />
         {polar.length > 0 && (
           <>
-            <Chart title="Lift: CL against α" x={ALPHA} y={{ label: 'CL' }} series={[seriesOf(polar, 'alphaDeg', 'cl'), ...marksOf(analysis, 'cl')]} />
-            <Chart title="Drag: CL against CD" x={{ label: 'CD', include: [0] }} y={{ label: 'CL' }} series={[seriesOf(polar, 'cd', 'cl')]} />
-            <Chart title="Moment: CM against α" x={ALPHA} y={{ label: 'CM at quarter chord', include: [0] }} series={[seriesOf(polar, 'alphaDeg', 'cm'), ...marksOf(analysis, 'cm')]} />
+            <Chart
+              title="Lift: CL against α"
+              x={ALPHA}
+              y={{ label: 'CL' }}
+              series={[seriesOf(polar, 'alphaDeg', 'cl'), ...marksOf(analysis, 'cl')]}
+            />
+            <Chart
+              title="Drag: CL against CD"
+              x={{ label: 'CD', include: [0] }}
+              y={{ label: 'CL' }}
+              series={[seriesOf(polar, 'cd', 'cl')]}
+            />
+            <Chart
+              title="Moment: CM against α"
+              x={ALPHA}
+              y={{ label: 'CM at quarter chord', include: [0] }}
+              series={[seriesOf(polar, 'alphaDeg', 'cm'), ...marksOf(analysis, 'cm')]}
+            />
             <Chart
               title="Transition against α"
               x={ALPHA}

@@ -6,7 +6,12 @@ import { ErrorText, Section } from '../../../components/ui/layout';
 import { Text } from '../../../components/ui/Text';
 import { TextField } from '../../../components/ui/TextField';
 import type { Airfoil } from '../../../services/labs/airfoil/airfoil';
-import { bezierShape, FIRST_NACA_CODE, nacaShape, type Shape } from '../../../services/labs/airfoil/airfoilDraft';
+import {
+  bezierShape,
+  FIRST_NACA_CODE,
+  nacaShape,
+  type Shape,
+} from '../../../services/labs/airfoil/airfoilDraft';
 import { STARTING_CONTROL_POINTS } from '../../../services/labs/airfoil/bezier';
 import { MAX_DAT_BYTES, readDat } from '../../../services/labs/airfoil/datFile';
 import type { Point } from '../../../services/labs/airfoil/outline';
@@ -28,7 +33,12 @@ const SOURCES = [
 ] as const;
 
 export function ShapeEditor({ airfoil, fault, onChange }: Props) {
-  const { source, coords, nacaCode = FIRST_NACA_CODE, controlPoints = STARTING_CONTROL_POINTS } = airfoil;
+  const {
+    source,
+    coords,
+    nacaCode = FIRST_NACA_CODE,
+    controlPoints = STARTING_CONTROL_POINTS,
+  } = airfoil;
   const [refusal, setRefusal] = useState<string>();
   const setCode = (code: string) => onChange(nacaShape(code), `NACA ${code}`);
   const setControls = (points: Point[]) => onChange(bezierShape(points), 'Bezier airfoil');
@@ -57,7 +67,14 @@ export function ShapeEditor({ airfoil, fault, onChange }: Props) {
       <Choice label="Source" options={SOURCES} value={source} onChange={choose} />
       <ErrorText message={refusal} />
       {source === 'naca' && (
-        <TextField label="NACA code" value={nacaCode} error={fault} keyboardType="number-pad" returnKeyType="done" onChangeText={(text) => setCode(text.replace(/naca|\s/gi, ''))} />
+        <TextField
+          label="NACA code"
+          value={nacaCode}
+          error={fault}
+          keyboardType="number-pad"
+          returnKeyType="done"
+          onChangeText={(text) => setCode(text.replace(/naca|\s/gi, ''))}
+        />
       )}
       {source === 'bezier' ? (
         <>
@@ -69,7 +86,14 @@ export function ShapeEditor({ airfoil, fault, onChange }: Props) {
         </>
       ) : (
         !fault && (
-          <Chart title={describeShape(coords)} x={{ label: 'x', unit: 'chords' }} y={{ label: 'y', unit: 'chords' }} series={[{ points: [...coords, coords[0]] }]} equalScale heightPt={150} />
+          <Chart
+            title={describeShape(coords)}
+            x={{ label: 'x', unit: 'chords' }}
+            y={{ label: 'y', unit: 'chords' }}
+            series={[{ points: [...coords, coords[0]] }]}
+            equalScale
+            heightPt={170}
+          />
         )
       )}
     </Section>

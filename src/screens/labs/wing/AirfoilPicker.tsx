@@ -39,7 +39,9 @@ export function AirfoilPicker({ airfoilId, error, onChange }: Props) {
       ))}
       {saved.length === 0 && (
         <>
-          <Text tone="muted">You have none saved. Design one in the Airfoil lab, or start with a classic.</Text>
+          <Text tone="muted">
+            You have none saved. Design one in the Airfoil lab, or start with a classic.
+          </Text>
           <Button label={`Add ${FIRST_AIRFOIL.name}`} icon="plus" onPress={addFirstAirfoil} />
         </>
       )}

@@ -3,7 +3,12 @@ import { PERCENT, resultText } from '../../../components/labs/labUnits';
 import { Figure, Section } from '../../../components/ui/layout';
 import { useUnits } from '../../../redux/hooks';
 import { CRUISE_CL } from '../../../services/labs/wing/section';
-import { areaM2Of, aspectRatioOf, type Planform, type WingResults } from '../../../services/labs/wing/wing';
+import {
+  areaM2Of,
+  aspectRatioOf,
+  type Planform,
+  type WingResults,
+} from '../../../services/labs/wing/wing';
 import { RAD_PER_DEG } from '../../../utils/units';
 import { fixed } from '../airfoil/airfoilWords';
 
@@ -17,7 +22,11 @@ export function PlanformChart({ planform }: { planform: Planform }) {
     { x: (side * spanM) / 2, y: tipNoseM + tipChordM },
     { x: 0, y: rootChordM },
   ];
-  const area = resultText(areaM2Of(planform), { ...length, symbol: `${length.symbol}²`, si: length.si ** 2 });
+  const area = resultText(areaM2Of(planform), {
+    ...length,
+    symbol: `${length.symbol}²`,
+    si: length.si ** 2,
+  });
   return (
     <Chart
       title={`${area}, aspect ratio ${fixed(aspectRatioOf(planform), 1)}`}
@@ -45,9 +54,19 @@ export function LiftResults({ results }: { results: WingResults }) {
         x={{ label: 'From root to tip', unit: PERCENT, include: [0, 1] }}
         y={{ label: 'Local CL', include: [0] }}
         series={[
-          { name: 'At the stall', points: spanLift.map(({ eta, clStall }) => ({ x: eta, y: clStall })) },
-          { name: `At CL ${CRUISE_CL}`, points: spanLift.map(({ eta, clCruise }) => ({ x: eta, y: clCruise })) },
-          { name: 'Airfoil’s CLmax', dashed: true, points: [0, 1].map((x) => ({ x, y: sectionClMax })) },
+          {
+            name: 'At the stall',
+            points: spanLift.map(({ eta, clStall }) => ({ x: eta, y: clStall })),
+          },
+          {
+            name: `At CL ${CRUISE_CL}`,
+            points: spanLift.map(({ eta, clCruise }) => ({ x: eta, y: clCruise })),
+          },
+          {
+            name: 'Airfoil’s CLmax',
+            dashed: true,
+            points: [0, 1].map((x) => ({ x, y: sectionClMax })),
+          },
         ]}
       />
     </Section>

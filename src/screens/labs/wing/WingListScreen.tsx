@@ -17,5 +17,13 @@ export function WingListScreen() {
     return `${resultText(spanM, units.length)} span, ${airfoil.name}, ${lift}`;
   }
 
-  return <DesignList title="Wings" noun="wing" collection={wings} detail={detail} onOpen={(id) => navigation.navigate('Wing', { id })} />;
+  return (
+    <DesignList
+      title="Wings"
+      noun="wing"
+      collection={wings}
+      detail={detail}
+      onOpen={(id) => navigation.navigate('Wing', { id })}
+    />
+  );
 }

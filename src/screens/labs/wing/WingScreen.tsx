@@ -11,11 +11,25 @@ import { useAppSelector, useUnits } from '../../../redux/hooks';
 import { wings } from '../../../redux/wings';
 import type { PolarProgress } from '../../../services/labs/airfoil/analyseAirfoil';
 import { analyseWingWith } from '../../../services/labs/wing/analyseWing';
-import { planformSchema, wingSchema, type Planform, type Wing, type WingResults } from '../../../services/labs/wing/wing';
+import {
+  planformSchema,
+  wingSchema,
+  type Planform,
+  type Wing,
+  type WingResults,
+} from '../../../services/labs/wing/wing';
+import { M_PER_FT } from '../../../utils/units';
 import { AirfoilPicker } from './AirfoilPicker';
 import { LiftResults, PlanformChart } from './WingCharts';
 
-const BLANK = { name: 'Wing', spanM: 11.6, rootChordM: 2, tipChordM: 1.1, sweepDeg: 0, twistDeg: -3 };
+const BLANK = {
+  name: 'Wing',
+  spanM: 38 * M_PER_FT,
+  rootChordM: 6.5 * M_PER_FT,
+  tipChordM: 3.5 * M_PER_FT,
+  sweepDeg: 0,
+  twistDeg: -3,
+};
 const AIRFOIL_DELETED = 'This wing is invalid: its airfoil was deleted. Choose another.';
 
 function WingEditor({ id }: { id: string }) {

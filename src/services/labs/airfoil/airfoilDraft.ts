@@ -5,7 +5,8 @@ import { nacaOutline } from './naca';
 import { checkOutline, type Point } from './outline';
 
 /** The fields that one source of shapes sets. */
-export type Shape = Pick<Airfoil, 'source' | 'nacaCode' | 'controlPoints'> & Partial<Pick<Airfoil, 'coords'>>;
+export type Shape = Pick<Airfoil, 'source' | 'nacaCode' | 'controlPoints'> &
+  Partial<Pick<Airfoil, 'coords'>>;
 
 export const FIRST_NACA_CODE = '2412';
 

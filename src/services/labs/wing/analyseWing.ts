@@ -53,7 +53,10 @@ export function analyseWing(planform: Planform, section: Section): WingResults {
 /** Kept so that trying planform after planform solves an airfoil's polar only once. */
 const sections = new WeakMap<Airfoil, Section>();
 
-export function* analyseWingWith(airfoil: Airfoil, planform: Planform): Job<WingResults, PolarProgress> {
+export function* analyseWingWith(
+  airfoil: Airfoil,
+  planform: Planform,
+): Job<WingResults, PolarProgress> {
   const section = sections.get(airfoil) ?? (yield* findSection(airfoil));
   sections.set(airfoil, section);
   return analyseWing(planform, section);

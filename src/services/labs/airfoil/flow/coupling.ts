@@ -9,6 +9,7 @@ import { SHAPE, THETA } from './station';
 
 const MOST_ITERATIONS = { cold: 30, warm: 16 };
 const MOST_KRYLOV_STEPS = 40;
+const STEPS_PER_PAUSE = 8;
 const KRYLOV_REDUCTION = 0.03;
 /** The root mean square of the relative changes at which the last Newton step is accurate. */
 const TOLERANCE = 0.02;
@@ -26,7 +27,8 @@ export class Coupling {
   private readonly march: March;
   private readonly response: Response;
   private readonly gmres: Gmres;
-  private readonly forcing: Float64Array;
+  /** The change in each node's forcing that the last Newton step made. */
+  readonly forcing: Float64Array;
   private readonly mismatch: Float64Array;
   private readonly lastStep: Float64Array;
 
@@ -53,7 +55,8 @@ export class Coupling {
       if (!this.march.run(cold && iteration === 0)) return false;
       yield;
       this.startNewtonStep(inviscid);
-      while (this.refineNewtonStep()) yield;
+      for (let steps = 1; this.refineNewtonStep(); steps++)
+        if (steps % STEPS_PER_PAUSE === 0) yield;
       gmres.finish(this.forcing);
       this.response.to(this.forcing, true);
       const { speeds } = this.response;

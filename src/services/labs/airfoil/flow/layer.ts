@@ -45,8 +45,8 @@ export class Layer {
   /** The stagnation point lies between this node and the next. */
   stagnation: number;
   readonly atStagnation: Stencil;
-  readonly upperTransition: Transition;
-  readonly lowerTransition: Transition;
+  private readonly upperTransition: Transition;
+  private readonly lowerTransition: Transition;
   private readonly surfaceArcs: number[];
   private readonly surfaceXs: number[];
 
@@ -73,8 +73,16 @@ export class Layer {
     this.surfaceXs = surface.map(({ x }) => x);
   }
 
-  xOf({ station }: Transition): number {
-    return interpolate(this.surfaceArcs, this.surfaceXs, Math.abs(station.arc));
+  transitionOf(side: Side): Transition {
+    return side < 0 ? this.upperTransition : this.lowerTransition;
+  }
+
+  /** After a Newton step with these forcings. */
+  transitionX(side: Side, forcing: Float64Array): number {
+    const transition = this.transitionOf(side);
+    const { node, station } = transition;
+    const shift = transition.shiftFor(this.nodes[node - side].active.change, side * forcing[node]);
+    return Math.min(1, interpolate(this.surfaceArcs, this.surfaceXs, side * (station.arc + shift)));
   }
 
   /** Makes the next march guess each state from the one upstream. */

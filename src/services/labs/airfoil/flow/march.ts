@@ -72,7 +72,7 @@ export class March {
   }
 
   private marchSide(start: number, tail: number, side: Side): void {
-    const { nodes, upperTransition, lowerTransition } = this.layer;
+    const { nodes } = this.layer;
     let upstream: Upstream = nodes[start].active;
     let isLaminar = true;
     for (let i = start + side; i !== tail + side; i += side) {
@@ -82,8 +82,8 @@ export class March {
         const amplification = laminar.station.state[TURBULENCE] + laminar.remainder[TURBULENCE];
         // The wake is turbulent, so the last panel is the latest place for transition.
         if (amplification >= CRITICAL_AMPLIFICATION || i === tail) {
-          const transition = side < 0 ? upperTransition : lowerTransition;
-          transition.locate(upstream, laminar);
+          const transition = this.layer.transitionOf(side);
+          transition.locate(i, upstream, laminar);
           upstream = transition;
           isLaminar = false;
         }

@@ -98,8 +98,8 @@ export class SectionFlow {
       cl,
       cd: dragOf(layer.nodes[layer.nodes.length - 1].active.station),
       cm,
-      xTrUpper: Math.min(1, layer.xOf(layer.upperTransition)),
-      xTrLower: Math.min(1, layer.xOf(layer.lowerTransition)),
+      xTrUpper: layer.transitionX(-1, this.coupling.forcing),
+      xTrLower: layer.transitionX(1, this.coupling.forcing),
     };
     return {
       point,

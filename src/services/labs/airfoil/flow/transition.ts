@@ -14,6 +14,8 @@ const effect = new Float64Array(UNKNOWNS);
 /** The point within a panel at which the layer turns turbulent. */
 export class Transition implements Upstream {
   readonly station: Station;
+  /** The node at the panel's end. */
+  node = 0;
   /** Nudged by each unknown at the panel's start, then by the forcing at its end. */
   private readonly copies: Station[];
 
@@ -27,7 +29,8 @@ export class Transition implements Upstream {
   }
 
   /** `laminar` is the layer as it would be at the panel's end, had it stayed laminar. */
-  locate(start: Upstream, laminar: Step): void {
+  locate(node: number, start: Upstream, laminar: Step): void {
+    this.node = node;
     const starts = start.nudged();
     place(this.station, start.station, laminar, effect.fill(0));
     for (let nudge = 0; nudge <= UNKNOWNS; nudge++) {
@@ -36,6 +39,15 @@ export class Transition implements Upstream {
       laminar.linear.respond(cause, forced ? NUDGE : 0, effect);
       place(this.copies[nudge], forced ? start.station : starts[nudge], laminar, effect);
     }
+  }
+
+  /** How far downstream a Newton step moves the point. */
+  shiftFor(startChange: Float64Array, forcing: number): number {
+    let shift = 0;
+    for (let i = 0; i <= UNKNOWNS; i++) {
+      shift += (this.copies[i].arc - this.station.arc) * (i < UNKNOWNS ? startChange[i] : forcing);
+    }
+    return shift / NUDGE;
   }
 }
 

@@ -91,7 +91,7 @@ export function awaitMovement(): (inputs: Inputs) => Binding | undefined {
   };
 }
 
-const isAxis = (name: string) => AXIS_FUNCTIONS.some((axis) => axis === name);
+export const isAxis = (name: string) => AXIS_FUNCTIONS.some((axis) => axis === name);
 
 /** Takes the input from whatever had it. Two buttons may share an axis, one at each end. */
 export function rebind(mapping: Mapping, target: PadFunction, binding: Binding): Mapping {

@@ -1,20 +1,23 @@
 import { clamp } from '../../utils/math';
 import { FLAP_DETENTS } from '../flight/controls';
 import type { Flight } from '../flight/flight';
-import type { Inputs } from './gamepads';
+import { combinedInputs, type Gamepads, type Inputs } from './gamepads';
 import { readBinding, readLever, type Mapping, type PadFunction } from './mapping';
 
 /** What a pad's buttons do outside the aircraft. */
-export type PadCommands = Record<'autopilot' | 'hud' | 'pause', () => void>;
+type PadCommands = Record<'autopilot' | 'hud' | 'pause', () => void>;
 
+const HOLD_MS = 20;
+/** After a longer stall, the levers do not make up the lost time. */
+const LONGEST_HOLD_S = 0.25;
 const PRESSED = 0.5;
 const THROTTLE_PER_S = 0.5;
 const TRIM_PER_S = 0.15;
 /** A lever's sensor jitters by less than this, and must not fight the hand or the autothrottle. */
 const LEVER_STEP = 0.01;
 
-/** Flies by pad. The stick springs back, and levers move only when the pad moves them. */
-export class PadPilot {
+/** The stick springs back, and levers move only when the pad moves them. */
+class PadPilot {
   private inputs: Inputs = {};
   private leverPosition?: number;
 
@@ -70,4 +73,26 @@ export class PadPilot {
   private value(name: PadFunction, inputs = this.inputs): number {
     return readBinding(this.mapping[name], inputs);
   }
+}
+
+/** Flies by every connected pad, until the returned function is called. */
+export function flyByPad(
+  gamepads: Gamepads,
+  flight: Flight,
+  mapping: Mapping,
+  commands: PadCommands,
+): () => void {
+  const pilot = new PadPilot(flight, mapping, commands);
+  const stopWatching = gamepads.watch((pads) => pilot.read(combinedInputs(pads)));
+  let lastMs = Date.now();
+  const timer = setInterval(() => {
+    const nowMs = Date.now();
+    pilot.hold(clamp((nowMs - lastMs) / 1000, 0, LONGEST_HOLD_S));
+    lastMs = nowMs;
+  }, HOLD_MS);
+  return () => {
+    clearInterval(timer);
+    stopWatching();
+    pilot.read({});
+  };
 }

@@ -65,17 +65,21 @@ async function scan(bluetooth: BleManager): Promise<Device> {
   }
 }
 
+/** It fails only when the link has already dropped. */
+const disconnect = (device: Device) => device.cancelConnection().catch(() => undefined);
+
 function follow(device: Device): void {
   const decode = createSteamDecoder();
   const connected: Gamepad = { id: device.id, name: 'Steam Controller', inputs: {} };
   pad = connected;
   sink?.report(connected);
-  // The monitor ends with an error when the link drops.
+  const link = device.onDisconnected(() => {
+    link.remove();
+    pad = undefined;
+    sink?.gone(device.id);
+  });
   device.monitorCharacteristicForService(STEAM_SERVICE, STEAM_INPUT, (error, characteristic) => {
-    if (error) {
-      pad = undefined;
-      return sink?.gone(device.id);
-    }
+    if (error) return void disconnect(device);
     const inputs = decode(Buffer.from(characteristic?.value ?? '', 'base64'));
     if (!inputs) return;
     Object.assign(connected.inputs, inputs);
@@ -103,7 +107,7 @@ export async function connectSteamPad(): Promise<void> {
     }
   } catch (error) {
     // Left half connected, it would refuse the next try.
-    await device.cancelConnection().catch(() => undefined);
+    await disconnect(device);
     throw error;
   }
   follow(device);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { newId } from '../../utils/random';
 
-export const LONGEST_SCRIPT_NAME = 80;
+const LONGEST_NAME = 80;
 
 export const scriptSchema = z.object({
   id: z.string(),
@@ -24,6 +24,13 @@ function draw()
   screen.text(0.02, 0.05, speed .. " kt")
 end
 `;
+
+/** Why a script cannot have this name, if it cannot. Files go by id, so any character will do. */
+export function nameFault(name: string, others: readonly Script[]): string | undefined {
+  if (name === '') return 'Give the script a name.';
+  if (name.length > LONGEST_NAME) return `Use at most ${LONGEST_NAME} characters.`;
+  return others.some((other) => other.name === name) ? 'Another script has this name.' : undefined;
+}
 
 /** `wanted`, with a number after it if another script has that name. */
 function freeName(wanted: string, others: readonly { name: string }[]): string {

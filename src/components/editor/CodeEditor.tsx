@@ -41,7 +41,10 @@ export function CodeEditor({ ref, source, faultyLine, onChange }: Props) {
   const [heightPt, setHeightPt] = useState(0);
 
   const lines = useMemo(() => source.split('\n'), [source]);
-  const columns = useMemo(() => lines.reduce((most, line) => Math.max(most, columnsOf(line)), 0), [lines]);
+  const columns = useMemo(
+    () => lines.reduce((most, line) => Math.max(most, columnsOf(line)), 0),
+    [lines],
+  );
   const first = Math.max(0, block - 2) * BLOCK_LINES;
   const end = (block + 3) * BLOCK_LINES + Math.ceil(windowPt / linePt);
   const rows = useMemo(() => highlight(lines, first, end), [lines, first, end]);
@@ -65,7 +68,10 @@ export function CodeEditor({ ref, source, faultyLine, onChange }: Props) {
   return (
     <ScrollView
       ref={down.ref}
-      contentContainerStyle={[styles.page, { minHeight: Math.max(heightPt, (lines.length + 2) * linePt) }]}
+      contentContainerStyle={[
+        styles.page,
+        { minHeight: Math.max(heightPt, (lines.length + 2) * linePt) },
+      ]}
       keyboardShouldPersistTaps="always"
       scrollEventThrottle={16}
       onLayout={(event) => {
@@ -133,7 +139,13 @@ export function CodeEditor({ ref, source, faultyLine, onChange }: Props) {
 
 const styles = StyleSheet.create({
   page: { flexDirection: 'row', paddingTop: space.s },
-  numbers: { position: 'absolute', left: 0, right: space.s, textAlign: 'right', color: colors.muted },
+  numbers: {
+    position: 'absolute',
+    left: 0,
+    right: space.s,
+    textAlign: 'right',
+    color: colors.muted,
+  },
   sheet: { flexGrow: 1 },
   input: {
     ...StyleSheet.absoluteFill,

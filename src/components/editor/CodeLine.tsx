@@ -27,7 +27,10 @@ export const CodeLine = memo(
   function CodeLine({ index, spans, faulty, metrics }: Props) {
     const place = { top: index * metrics.linePt, height: metrics.linePt };
     return (
-      <Text allowFontScaling={false} style={[styles.line, metrics.font, place, faulty && styles.faulty]}>
+      <Text
+        allowFontScaling={false}
+        style={[styles.line, metrics.font, place, faulty && styles.faulty]}
+      >
         {spans.map(({ type, text }, i) =>
           type ? (
             <Text key={i} style={tokenStyles[type]}>

@@ -6,7 +6,13 @@ const style = { fontSize: 12 };
 
 export function ConsoleText({ line, rows }: { line: ConsoleLine; rows?: number }) {
   return (
-    <Text variant="mono" tone={TONES[line.kind]} numberOfLines={rows} selectable={!rows} style={style}>
+    <Text
+      variant="mono"
+      tone={TONES[line.kind]}
+      numberOfLines={rows}
+      selectable={!rows}
+      style={style}
+    >
       {formatLine(line)}
     </Text>
   );

@@ -17,7 +17,7 @@ const LEXEMES = /(--)?\[(=*)\[|--.*|"(?:[^"\\\n]|\\[^])*"?|'(?:[^'\\\n]|\\[^])*'
 function openBrackets(code: string): [open: string, close: string] | undefined {
   if (!/\[=*\[/.test(code)) return undefined;
   LEXEMES.lastIndex = 0;
-  for (let lexeme; (lexeme = LEXEMES.exec(code)); ) {
+  for (let lexeme; (lexeme = LEXEMES.exec(code));) {
     if (lexeme[2] === undefined) continue;
     const close = `]${lexeme[2]}]`;
     const closedAt = code.indexOf(close, LEXEMES.lastIndex);

@@ -87,7 +87,11 @@ function OverlayGauge({ shape, widthPt, heightPt }: Props<'gauge'>) {
     >
       <Svg width={GAUGE_PT} height={GAUGE_PT} viewBox="-50 -50 100 100">
         <Circle r={48} fill={colors.glass} stroke={color} strokeWidth={2} />
-        <Path d={ticksPath(steps(-SWEEP_DEG, SWEEP_DEG, 30), 39, 47)} stroke={color} strokeWidth={2} />
+        <Path
+          d={ticksPath(steps(-SWEEP_DEG, SWEEP_DEG, 30), 39, 47)}
+          stroke={color}
+          strokeWidth={2}
+        />
       </Svg>
       <Moving turnDeg={needleDeg}>
         <View style={[styles.needle, { backgroundColor: color }]} />
@@ -129,7 +133,13 @@ const styles = StyleSheet.create({
     textAlign: 'left',
     backgroundColor: colors.glass,
   },
-  bar: { position: 'absolute', left: -BAR_PT / 2, top: -LINE_PT / 2, width: BAR_PT, height: LINE_PT },
+  bar: {
+    position: 'absolute',
+    left: -BAR_PT / 2,
+    top: -LINE_PT / 2,
+    width: BAR_PT,
+    height: LINE_PT,
+  },
   gauge: {
     position: 'absolute',
     left: -GAUGE_PT / 2,

@@ -20,7 +20,8 @@ export function DataFileList() {
     async (deleted?: string) => {
       try {
         const files = await openScriptFiles(store);
-        if (deleted !== undefined) await files.forget(deleted).then(() => dataFolder.remove(deleted));
+        if (deleted !== undefined)
+          await files.forget(deleted).then(() => dataFolder.remove(deleted));
         setSizes(files.sizes());
         setError(undefined);
       } catch (failure) {
@@ -45,7 +46,11 @@ export function DataFileList() {
         />
       ))}
       {deleting !== undefined && (
-        <DeleteDialog name={deleting} onDelete={() => refresh(deleting)} onClose={() => setDeleting(undefined)} />
+        <DeleteDialog
+          name={deleting}
+          onDelete={() => refresh(deleting)}
+          onClose={() => setDeleting(undefined)}
+        />
       )}
     </Section>
   );

@@ -10,7 +10,11 @@ import { Toggle } from '../../components/ui/Toggle';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { portPermissions } from '../../redux/portPermissions';
 import { UDP_UNAVAILABLE } from '../../services/platform/udp';
-import { PORT_RANGE, portSchema, type PortPermission } from '../../services/scripting/portPermission';
+import {
+  PORT_RANGE,
+  portSchema,
+  type PortPermission,
+} from '../../services/scripting/portPermission';
 import { messageOf } from '../../utils/errors';
 import { newId } from '../../utils/random';
 import { parseDecimal } from '../../utils/text';
@@ -81,7 +85,12 @@ export function PortPermissionsScreen() {
           }}
           onSubmitEditing={add}
         />
-        <Choice label="Direction" options={DIRECTIONS} value={direction} onChange={setDirection} />
+        <Choice<Direction>
+          label="Direction"
+          options={DIRECTIONS}
+          value={direction}
+          onChange={setDirection}
+        />
         <Button label="Add" kind="primary" onPress={add} />
       </Section>
       <Section title="Permitted ports">

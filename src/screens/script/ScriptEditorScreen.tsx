@@ -57,7 +57,13 @@ function Editor({ script }: { script: Script | Example }) {
   const actions = (
     <>
       {typing && (
-        <Button label="Hide keyboard" icon="keyboard-close" iconOnly kind="bare" onPress={Keyboard.dismiss} />
+        <Button
+          label="Hide keyboard"
+          icon="keyboard-close"
+          iconOnly
+          kind="bare"
+          onPress={Keyboard.dismiss}
+        />
       )}
       <Button label="Check" onPress={checkAndShow} />
       <Button label="Run" kind="primary" disabled={problem !== undefined} onPress={run} />
@@ -100,7 +106,11 @@ function Editor({ script }: { script: Script | Example }) {
               <Text variant="placard" tone="muted" role="heading" style={styles.grow}>
                 Console
               </Text>
-              <Button label="Permissions" icon="lan" onPress={() => navigation.navigate('PortPermissions')} />
+              <Button
+                label="Permissions"
+                icon="lan"
+                onPress={() => navigation.navigate('PortPermissions')}
+              />
             </View>
             <ConsolePane scriptId={script.id} />
           </View>
@@ -129,7 +139,11 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: colors.line,
   },
-  verdict: { paddingHorizontal: space.m, paddingVertical: space.xs, backgroundColor: colors.raised },
+  verdict: {
+    paddingHorizontal: space.m,
+    paddingVertical: space.xs,
+    backgroundColor: colors.raised,
+  },
   console: { gap: space.xs, padding: space.s, paddingLeft: space.m, backgroundColor: colors.panel },
   below: { height: '27%' },
   beside: { width: '32%' },

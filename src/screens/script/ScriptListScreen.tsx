@@ -34,11 +34,21 @@ export function ScriptListScreen() {
     rowButton(`Duplicate ${script.name}`, 'content-copy', () => create(script));
 
   return (
-    <Screen title="Script" actions={<Button label="New" icon="plus" kind="primary" onPress={create} />}>
+    <Screen
+      title="Script"
+      actions={<Button label="New" icon="plus" kind="primary" onPress={create} />}
+    >
       <Section title="My Scripts">
-        {own.length === 0 && <Text tone="muted">No scripts yet. Tap New, or duplicate an example.</Text>}
+        {own.length === 0 && (
+          <Text tone="muted">No scripts yet. Tap New, or duplicate an example.</Text>
+        )}
         {own.map((script) => (
-          <ListItem key={script.id} title={script.name} detail={detailOf(script)} onPress={() => open(script.id)}>
+          <ListItem
+            key={script.id}
+            title={script.name}
+            detail={detailOf(script)}
+            onPress={() => open(script.id)}
+          >
             {duplicateButton(script)}
             {rowButton(`Rename ${script.name}`, 'pencil-outline', () => setRenaming(script))}
             {rowButton(`Delete ${script.name}`, 'trash-can-outline', () => setDeleting(script))}

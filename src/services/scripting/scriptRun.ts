@@ -141,7 +141,10 @@ export class ScriptRun {
   private release(): Promise<unknown> {
     this.detach?.();
     this.sandbox.close();
-    if (this.flight.aircraft !== LIGHT_TWIN) this.flight.setAircraft(LIGHT_TWIN);
+    const { flight } = this;
+    if (flight.aircraft !== LIGHT_TWIN && flight.aircraft === this.defined.aircraft) {
+      flight.setAircraft(LIGHT_TWIN);
+    }
     return Promise.all([this.udp.close(), this.world.files.flush()]);
   }
 }

@@ -1,6 +1,6 @@
 import { M_PER_FT } from '../../../utils/units';
 import { standardAtmosphere } from '../../flight/atmosphere';
-import { unlessFaulty } from '../designFault';
+import { DesignFault, unlessFaulty } from '../designFault';
 import type { FlightCondition } from '../jet/jetDesign';
 import { DEFAULT_PROPELLER, type PropellerInput } from '../propeller/propellerDesign';
 import { Rotor } from '../propeller/Rotor';
@@ -40,8 +40,12 @@ function driving(
   return (condition) => {
     const output = shaft(condition);
     const air = standardAtmosphere(condition.altM);
-    const thrustN = rotor.governedThrustN(air, condition.mach * air.soundSpeedMs, output.shaftW);
-    return { ...output, thrustN: output.thrustN + thrustN };
+    const speedMs = condition.mach * air.soundSpeedMs;
+    const thrustN = output.thrustN + rotor.governedThrustN(air, speedMs, output.shaftW);
+    if (thrustN <= 0) {
+      throw new DesignFault('The blades’ drag takes all the power. Lower the rpm or the diameter.');
+    }
+    return { ...output, thrustN };
   };
 }
 

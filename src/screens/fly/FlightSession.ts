@@ -38,10 +38,12 @@ const onFinal = (nm: number): Start => ({ kind: 'final', nm });
 export class FlightSession implements FlyActions {
   readonly flight = new Flight();
   readonly feed = new ReadingsFeed(this.flight);
+  lastStart = onFinal(3);
+  /** Counts the starts, so that a script can begin afresh with each. */
+  starts = 0;
   private status: FlyStatus = { mode: undefined, paused: true, outcome: 'flying' };
   private readonly listeners = new Set<() => void>();
   private conditions: SimConditions | undefined;
-  private lastStart = onFinal(3);
 
   constructor(private readonly host: Host) {}
 
@@ -109,6 +111,7 @@ export class FlightSession implements FlyActions {
       return false;
     }
     this.lastStart = start;
+    this.starts++;
     this.update();
     return true;
   }

@@ -45,7 +45,7 @@ export function FlyScreen({ route }: StaticScreenProps<FlyParams | undefined>) {
   useFlyLink(session, route.params);
   useFlightLoop(session, scene);
   usePadControls(flight, session);
-  useUdpHost(flight);
+  useUdpHost(session);
 
   const closeSheet = () => setSheet(undefined);
   const goHome = () => {
@@ -69,7 +69,7 @@ export function FlyScreen({ route }: StaticScreenProps<FlyParams | undefined>) {
         <Windscreen view={view} layout={layout} insets={insets} />
         <View style={[styles.overView, { height: view.heightPt }]}>
           {conditions.hudOn && <Hud view={view} clearTopPt={keysBottomPt} />}
-          <ScriptLayer flight={flight} view={view} />
+          <ScriptLayer session={session} view={view} clearTopPt={keysBottomPt} />
         </View>
 
         <Consoles flight={flight} layout={layout} insets={insets} />

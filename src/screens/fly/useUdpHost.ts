@@ -1,3 +1,3 @@
-import type { Flight } from '../../services/flight/flight';
+import type { FlightSession } from './FlightSession';
 
-export const useUdpHost: (flight: Flight) => void = () => {};
+export const useUdpHost: (session: FlightSession) => void = () => {};

@@ -12,6 +12,7 @@ import { useForm } from '../../components/ui/useForm';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { udpHost } from '../../redux/udpHost';
 import { udpHostSchema } from '../../services/link/udpHost';
+import { UDP_UNAVAILABLE } from '../../services/platform/udp';
 import { LinkStatus } from './LinkStatus';
 
 const FORMATS = [
@@ -50,6 +51,7 @@ export function UdpHostScreen() {
         Sends the flight to one computer on your network and takes controls from it. Control comes
         back to you when it is silent for a second.
       </Text>
+      {UDP_UNAVAILABLE && <Text tone="accent">The link cannot open here: {UDP_UNAVAILABLE}.</Text>}
       <Toggle
         label="Link to the host"
         value={saved.enabled}

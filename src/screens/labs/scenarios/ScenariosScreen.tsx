@@ -43,7 +43,6 @@ export function ScenariosScreen() {
   );
   const setUp = (
     <View style={styles.setUp}>
-      <ErrorText message={error} />
       <Choice<ScenarioName>
         label="Scenario"
         options={OPTIONS}
@@ -64,6 +63,7 @@ export function ScenariosScreen() {
   );
   return (
     <Screen title="Scenarios" inner fill actions={runButton}>
+      {error && <View style={[pageStyle, styles.error]}><ErrorText message={error} /></View>}
       <FlatList
         data={runs}
         contentContainerStyle={[pageStyle, styles.list]}
@@ -75,4 +75,4 @@ export function ScenariosScreen() {
   );
 }
 
-const styles = StyleSheet.create({ setUp: { gap: space.l }, list: { gap: space.s } });
+const styles = StyleSheet.create({ setUp: { gap: space.l }, list: { gap: space.s }, error: { paddingBottom: 0 } });

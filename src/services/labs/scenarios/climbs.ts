@@ -29,7 +29,8 @@ function climb(pilot: TestPilot, iasMs: number, leastClimbMs?: number): void {
 
 /** From rest on the brakes until the wheels clear the obstacle. */
 function* takeOff(pilot: TestPilot, figures: Figures): Manoeuvre {
-  const { state, controls } = pilot.flight;
+  const { controls } = pilot;
+  const { state } = pilot.flight;
   while (state.powerLeft < RUN_UP_POWER && state.timeS < LONGEST_RUN_UP_S) yield pilot.setPower(1);
   controls.brake = 0;
   const startXM = state.xM;
@@ -56,7 +57,8 @@ function* takeOff(pilot: TestPilot, figures: Figures): Manoeuvre {
 }
 
 function* climbTo(pilot: TestPilot, heightM: number): Manoeuvre {
-  const { state, controls } = pilot.flight;
+  const { controls } = pilot;
+  const { state } = pilot.flight;
   while (state.radioHeightM < heightM) {
     if (state.iasMs > pilot.approachSpeedMs) controls.flaps = 0;
     yield climb(pilot, CLIMB_SPEED * pilot.approachSpeedMs, LEAST_CLIMB_MS);
@@ -91,7 +93,7 @@ export const engineOutClimb: Scenario = {
   start: levelAt(CLIMB_SPEED, 1000 * M_PER_FT),
   limitS: Infinity,
   *fly(pilot, figures) {
-    const { state, controls, failures } = pilot.flight;
+    const { state, failures } = pilot.flight;
     const speedMs = CLIMB_SPEED * pilot.approachSpeedMs;
     function* climbUntil(timeS: number): Manoeuvre {
       while (state.timeS < timeS) yield climb(pilot, speedMs);
@@ -105,7 +107,7 @@ export const engineOutClimb: Scenario = {
     figures.swingDeg = (state.yawRad - headingRad) / RAD_PER_DEG;
 
     yield* climbUntil(ENGINE_OUT.featherS);
-    controls.featherLeft = 1;
+    pilot.controls.featherLeft = 1;
     yield* climbUntil(ENGINE_OUT.settledS);
     const settledAltM = state.altM;
     yield* climbUntil(ENGINE_OUT.endS);

@@ -13,8 +13,10 @@ export interface Scenario {
   /** Speeds follow from the aircraft's own approach speed. */
   start(aircraft: Aircraft): Start;
   wind?: WindReport;
-  /** The ILS autopilot flies, and the test pilot only watches. */
+  /** The ILS autopilot flies, and a script's control law over it. */
   autoland?: boolean;
+  /** A script's control law has the last word. Elsewhere it is the script's aircraft that is tried. */
+  triesControlLaws?: boolean;
   limitS: number;
   /** A scenario with a goal passes if its manoeuvre ends within the limit. */
   hasGoal?: boolean;

@@ -57,8 +57,9 @@ export class ScenarioFlight {
     if (scenario.autoland) flight.engageAutopilot();
     entrant.enter(flight, scenario.start, conditions);
     const pilot = new TestPilot(flight);
-    if (!scenario.autoland)
-      flight.attach({ role: 'scenario', control: () => pilot.moveSurfaces() });
+    // Within one role, the last to attach has the last word.
+    const role = scenario.triesControlLaws ? 'scenario' : 'script';
+    if (!scenario.autoland) flight.attach({ role, control: () => pilot.moveControls() });
     this.recorder = new Recorder(flight);
     this.manoeuvre = scenario.fly(pilot, this.figures);
   }

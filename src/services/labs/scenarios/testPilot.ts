@@ -12,6 +12,7 @@ import {
 } from '../../flight/autopilot/guidance';
 import { LateralChannel } from '../../flight/autopilot/lateralChannel';
 import { PitchChannel } from '../../flight/autopilot/pitchChannel';
+import type { Controls } from '../../flight/controls';
 import type { Flight } from '../../flight/flight';
 
 const THROTTLE_TRAVEL_PER_S = 1;
@@ -27,6 +28,8 @@ const IMAGINED_LIFT = 3;
  * autopilot's cycles. A surface that no action moves stays where it is.
  */
 export class TestPilot {
+  /** Where the pilot wants them, whoever else moves the aircraft's. */
+  readonly controls: Controls;
   private readonly derivatives: Derivatives;
   private readonly pitch: PitchChannel;
   private readonly lateral: LateralChannel;
@@ -34,7 +37,8 @@ export class TestPilot {
   private configured = { flaps: NaN, ice: NaN, liftMax: NaN };
 
   constructor(readonly flight: Flight) {
-    const { aircraft, state, controls } = flight;
+    const { aircraft, state } = flight;
+    const controls = (this.controls = { ...flight.controls });
     this.derivatives = { ...aircraft.aerodynamics.clean };
     const plant = { aircraft, state, controls, derivatives: this.derivatives };
     this.pitch = new PitchChannel(plant);
@@ -52,11 +56,13 @@ export class TestPilot {
   }
 
   /** Call on every step. */
-  moveSurfaces(): void {
-    const { controls } = this.flight;
+  moveControls(): void {
+    const { controls, flight } = this;
+    flight.disconnectAutopilot();
     controls.elevator = this.pitch.elevator;
     controls.aileron = this.lateral.aileron;
     controls.rudder = this.lateral.rudder;
+    Object.assign(flight.controls, controls);
   }
 
   get approachSpeedMs(): number {

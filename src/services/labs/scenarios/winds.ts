@@ -13,6 +13,7 @@ const CRAB_HEIGHT_M = 50 * M_PER_FT;
 export const gusts: Scenario = {
   start: levelAt(GUSTS_SPEED, GUSTS_ALT_M),
   wind: windFrom(0, GUSTS.windKt, GUSTS.gustKt),
+  triesControlLaws: true,
   limitS: Infinity,
   *fly(pilot, figures) {
     const { state } = pilot.flight;

@@ -31,5 +31,7 @@ test('the UDP host is off at first, refuses bad input and keeps good input', asy
   await expect(page.getByLabel('Host port')).toHaveValue('50001');
 
   await page.goto('/fly?paused=true');
-  await expect(page.getByText('Cannot listen on UDP port 49000: a browser has no UDP')).toBeVisible();
+  await expect(
+    page.getByText('Cannot listen on UDP port 49000: a browser has no UDP'),
+  ).toBeVisible();
 });

@@ -1,29 +1,10 @@
 import { PermissionsAndroid, Platform } from 'react-native';
-import { emitFromNative, installNativeModule } from './support/nativeModules';
+import { installUdpSockets } from './support/udpSockets';
 
-/** As react-native-udp's native side: every answer comes later, and a close takes longest. */
-const bound = new Map();
-const sent = [];
-let sendError;
-installNativeModule('UdpSockets', {
-  createSocket() {},
-  bind(id, port, address, _, answer) {
-    setTimeout(() => {
-      if ([...bound.values()].includes(port)) return answer('Address already in use');
-      bound.set(id, port);
-      answer(null, { address, port });
-    }, 1);
-  },
-  send(id, base64, port, address, answer) {
-    sent.push({ fromPort: bound.get(id), base64, port, address });
-    setTimeout(() => answer(sendError), 1);
-  },
-  close: (id, answer) => setTimeout(() => answer(void bound.delete(id)), 20),
-});
+const native = installUdpSockets();
 const { openUdpPort } = require('../../src/services/platform/udp');
 
 const onSendFailed = jest.fn();
-const idOf = (port) => [...bound].find(([, boundPort]) => boundPort === port)[0];
 
 let udp;
 beforeEach(() => {
@@ -33,20 +14,22 @@ beforeEach(() => {
 afterEach(async () => {
   await udp.close();
   jest.restoreAllMocks();
-  expect(bound.size).toBe(0);
+  expect(native.bound.size).toBe(0);
 });
 
 test('bytes cross the bridge unchanged in both directions', async () => {
   const onDatagram = jest.fn();
   await udp.listen(5000, onDatagram);
-  emitFromNative(`udp-${idOf(5000)}-data`, { data: 'AP+A', address: '192.0.2.7', port: 6000 });
+  native.receive(5000, { data: 'AP+A', address: '192.0.2.7', port: 6000 });
   const [bytes, sender] = onDatagram.mock.calls[0];
   expect([...bytes]).toEqual([0, 255, 128]);
   expect(sender).toMatchObject({ address: '192.0.2.7', port: 6000 });
 
   udp.send('192.0.2.7', 6000, Uint8Array.of(9, 0, 255, 128).subarray(1));
   await Promise.resolve();
-  expect(sent).toEqual([{ fromPort: 5000, base64: 'AP+A', address: '192.0.2.7', port: 6000 }]);
+  expect(native.sent).toEqual([
+    { fromPort: 5000, base64: 'AP+A', address: '192.0.2.7', port: 6000 },
+  ]);
 });
 
 test('close then bind of one port does not fail', async () => {
@@ -64,7 +47,7 @@ test('a taken port is named', async () => {
 });
 
 test("Android's send error is reported in words", async () => {
-  sendError = { key: 'sendError', message: 'ENETUNREACH' };
+  native.sendError = { key: 'sendError', message: 'ENETUNREACH' };
   const failure = new Promise((resolve) => onSendFailed.mockImplementationOnce(resolve));
   udp.send('192.0.2.7', 6000, Uint8Array.of(1));
   expect(await failure).toBe('Cannot send to 192.0.2.7:6000: ENETUNREACH');

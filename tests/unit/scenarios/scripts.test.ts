@@ -1,6 +1,9 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 import { LIGHT_TWIN } from '../../../src/services/flight/lightTwin';
-import { aircraftEntrant, ScenarioFlight } from '../../../src/services/labs/scenarios/scenarioFlight';
+import {
+  aircraftEntrant,
+  ScenarioFlight,
+} from '../../../src/services/labs/scenarios/scenarioFlight';
 import { scriptEntrant } from '../../../src/services/labs/scenarios/scriptEntrant';
 import { EXAMPLES } from '../../../src/services/scripting/examples';
 import { loadWasmHost } from '../../../src/services/scripting/wasmHost';

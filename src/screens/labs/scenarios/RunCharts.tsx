@@ -19,7 +19,13 @@ export function RunCharts({ samples }: { samples: readonly Sample[] }) {
   const { altitude, speed } = useUnits();
   const startM = samples.at(0)?.altM ?? 0;
   const plots: Plot[] = [
-    { title: 'Altitude', axis: 'Above sea level', unit: altitude, include: [startM - 5, startM + 5], read: (s) => s.altM },
+    {
+      title: 'Altitude',
+      axis: 'Above sea level',
+      unit: altitude,
+      include: [startM - 5, startM + 5],
+      read: (s) => s.altM,
+    },
     { title: 'Airspeed', axis: 'Indicated', unit: speed, read: (s) => s.iasKt * MS_PER_KT },
     { title: 'Angle of attack', axis: 'Angle', unit: '°', include: [0], read: (s) => s.aoaDeg },
     { title: 'Load factor', axis: 'Load', unit: 'g', include: [0.8, 1.2], read: (s) => s.g },

@@ -34,7 +34,13 @@ export function ScenarioRunScreen({ route }: StaticScreenProps<{ id: string }>) 
         {Object.entries(figureWording(units)).map(([name, [label, unit]]) => {
           const value = run.figures[name as FigureName];
           if (value === undefined) return null;
-          return <Figure key={name} label={label} value={formatQuantity(value, unit).replace(' °', '°')} />;
+          return (
+            <Figure
+              key={name}
+              label={label}
+              value={formatQuantity(value, unit).replace(' °', '°')}
+            />
+          );
         })}
       </Section>
       <Disclaimer />

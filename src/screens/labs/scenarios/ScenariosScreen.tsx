@@ -63,7 +63,11 @@ export function ScenariosScreen() {
   );
   return (
     <Screen title="Scenarios" inner fill actions={runButton}>
-      {error && <View style={[pageStyle, styles.error]}><ErrorText message={error} /></View>}
+      {error && (
+        <View style={[pageStyle, styles.error]}>
+          <ErrorText message={error} />
+        </View>
+      )}
       <FlatList
         data={runs}
         contentContainerStyle={[pageStyle, styles.list]}
@@ -75,4 +79,8 @@ export function ScenariosScreen() {
   );
 }
 
-const styles = StyleSheet.create({ setUp: { gap: space.l }, list: { gap: space.s }, error: { paddingBottom: 0 } });
+const styles = StyleSheet.create({
+  setUp: { gap: space.l },
+  list: { gap: space.s },
+  error: { paddingBottom: 0 },
+});

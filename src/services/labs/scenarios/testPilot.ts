@@ -19,7 +19,6 @@ const THROTTLE_TRAVEL_PER_S = 1;
 const SPEED_GAIN_PER_S = 0.15;
 const CLIMB_GAIN_PER_S = 0.6;
 const MOST_PULL_MS2 = 2.5;
-const LEAST_PITCH_RAD = -0.3;
 /** The pitch channel keeps clear of the stall, so to stall it is told of a stronger wing. */
 const IMAGINED_LIFT = 3;
 
@@ -87,7 +86,7 @@ export class TestPilot {
 
   pull(upMs2: number): void {
     this.followConfiguration();
-    this.pitch.accelerate(upMs2, LEAST_PITCH_RAD);
+    this.pitch.accelerate(upMs2);
   }
 
   holdAltitude(altM: number): void {

@@ -1,9 +1,13 @@
 import { aircraftSchema, type Aircraft } from '../flight/aircraft';
 import type { Flight } from '../flight/flight';
 import { LIGHT_TWIN } from '../flight/lightTwin';
+import { VARIABLES, type Variable } from '../flight/variables';
 import { argument } from './arguments';
 import type { Services } from './sandbox';
 import { textOf } from './wire';
+
+/** Lua takes 0 for true, so these reach a script as booleans. */
+export const isSwitch = ({ unit }: Variable): boolean => unit === '0 or 1';
 
 const isRecord = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
@@ -31,6 +35,10 @@ export function flightServices(flight: Flight) {
   let engage: boolean | undefined;
 
   const services: Services = {
+    read: (name) =>
+      VARIABLES.filter((variable) => variable.name === name).map((variable) =>
+        isSwitch(variable) ? variable.read(flight) !== 0 : variable.read(flight),
+      ),
     'aircraft.define'(changes) {
       if (isLoaded) throw new Error('aircraft.define works only while the script loads');
       const aircraft = overlaid(defined.aircraft, changes);

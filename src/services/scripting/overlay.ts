@@ -1,4 +1,4 @@
-import { textOf, type LuaValue } from './wire';
+import type { Mailbox } from './luaHost';
 
 /** The first is the default. */
 export const OVERLAY_COLOURS = ['white', 'green', 'amber', 'red', 'cyan'] as const;
@@ -11,18 +11,25 @@ export type Shape = { colour: OverlayColour; x: number; y: number } & (
   | { kind: 'gauge'; label: string; value: number; min: number; max: number }
 );
 
-type Row<Kind, Rest extends unknown[]> = [Kind, OverlayColour, number, number, ...Rest];
-type PackedShape =
-  | Row<'text', [string]>
-  | Row<'line', [number, number]>
-  | Row<'gauge', [string, number, number, number]>;
+const [TEXT, LINE] = [0, 1];
+/** A record is its kind, its colour, five doubles, and its text after a byte for the length. */
+const TEXT_AT = 2 + 5 * 8 + 1;
 
-/** From the rows that sandbox/screen.lua has already checked. */
-export const unpackShapes = (rows: LuaValue): Shape[] =>
-  (rows as PackedShape[]).map((row) => {
-    const [, colour, x, y] = row;
-    if (row[0] === 'text') return { kind: 'text', colour, x, y, text: textOf(row[4]) };
-    if (row[0] === 'line') return { kind: 'line', colour, x, y, toX: row[4], toY: row[5] };
-    const [, , , , label, value, min, max] = row;
-    return { kind: 'gauge', colour, x, y, label: textOf(label), value, min, max };
-  });
+/** From the records that sandbox/screen.lua has checked and packed. */
+export function unpackShapes({ bytes, view }: Mailbox, at: number, end: number): Shape[] {
+  const shapes: Shape[] = [];
+  const number = (index: number) => view.getFloat64(at + 2 + 8 * index, true);
+  while (at < end) {
+    const [kind, colour, x, y] = [bytes[at], OVERLAY_COLOURS[bytes[at + 1]], number(0), number(1)];
+    const next = at + TEXT_AT + bytes[at + TEXT_AT - 1];
+    if (kind === LINE) {
+      shapes.push({ kind: 'line', colour, x, y, toX: number(2), toY: number(3) });
+    } else {
+      const text = bytes.toString('utf8', at + TEXT_AT, next);
+      if (kind === TEXT) shapes.push({ kind: 'text', colour, x, y, text });
+      else shapes.push({ kind: 'gauge', colour, x, y, label: text, value: number(2), min: number(3), max: number(4) });
+    }
+    at = next;
+  }
+  return shapes;
+}

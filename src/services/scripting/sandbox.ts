@@ -7,6 +7,7 @@ import type { Flight } from '../flight/flight';
 import { STEP_S } from '../flight/state';
 import { VARIABLES, type Variable } from '../flight/variables';
 import { lineFromLua, type ConsoleLine } from './console';
+import { isSwitch } from './flightServices';
 import type { LuaHost, LuaState } from './luaHost';
 import { OVERLAY_COLOURS, unpackShapes, type Shape } from './overlay';
 import { PRELUDE } from './prelude';
@@ -25,22 +26,18 @@ export interface Failure {
   problem: ConsoleLine;
 }
 
-/** Lua takes 0 for true, so these reach a script as booleans. */
-export const isSwitch = ({ unit }: Variable): boolean => unit === '0 or 1';
-
 const CALLS = Object.keys(LIMITS_MS) as CallName[];
 const COEFFICIENTS = Object.keys(createCoefficients()) as (keyof Coefficients)[];
-const ARGUMENT_AT = 1 + 8 * VARIABLES.length;
-const WRITE_BYTES = 9;
+const WRITABLE = VARIABLES.filter((variable) => variable.write);
+
+const describe = (variables: readonly Variable[]) =>
+  variables.map((variable) => ({ name: variable.name, isSwitch: isSwitch(variable) }));
 
 const NAMES = {
   stepS: STEP_S,
   calls: CALLS.map((name) => ({ name, limitMs: LIMITS_MS[name] })),
-  variables: VARIABLES.map((variable) => ({
-    name: variable.name,
-    isSwitch: isSwitch(variable),
-    isWritable: variable.write !== undefined,
-  })),
+  variables: VARIABLES.map(({ name }) => ({ name })),
+  writable: describe(WRITABLE),
   coefficients: COEFFICIENTS.map((name) => ({ name })),
   colours: OVERLAY_COLOURS,
   weather: WEATHER_FIELDS,
@@ -57,12 +54,20 @@ export class Sandbox {
   shapes: Shape[] = [];
   private readonly lua: LuaState;
   private answerBytes = 0;
-  /** The controls that the last good call wrote: a variable's index, then its value, and so on. */
-  private readonly writes = new Float64Array(2 * VARIABLES.length);
-  private writeCount = 0;
+  /** The variables that go with each call: those that the source names, and never none. */
+  private readonly sent: readonly Variable[];
+  private readonly argumentAt: number;
+  /** What the last good step wrote to each writable variable, or NaN. */
+  private readonly writes = new Float64Array(WRITABLE.length);
 
-  constructor(host: LuaHost, services: Services = {}) {
-    const all: Services = { ...services, names: () => [NAMES] };
+  constructor(
+    host: LuaHost,
+    private readonly source: string,
+    services: Services = {},
+  ) {
+    this.sent = VARIABLES.filter(({ name }, i) => i === 0 || source.includes(name));
+    this.argumentAt = 1 + 8 * this.sent.length;
+    const all: Services = { ...services, names: () => [{ ...NAMES, sent: describe(this.sent) }] };
     this.lua = host(PRELUDE, (mailbox) => {
       try {
         const [name, ...args] = readValue(mailbox, 0) as [string, ...LuaValue[]];
@@ -74,13 +79,13 @@ export class Sandbox {
   }
 
   /** Compiles the source, and runs it too if there is a flight. */
-  load(source: string, flight?: Flight): Failure | undefined {
+  load(flight?: Flight): Failure | undefined {
     // As the lua command does, skip a byte-order mark and a first line that starts with #.
-    const bytes = Buffer.from(source.replace(/^\uFEFF?(#.*)?/, ''));
+    const bytes = Buffer.from(this.source.replace(/^\uFEFF?(#.*)?/, ''));
     if (bytes.length > MAX_SOURCE_BYTES) {
       return failed(`a script holds at most ${MAX_SOURCE_BYTES / 1000} kB`);
     }
-    this.lua.mailbox.bytes.set(bytes, ARGUMENT_AT);
+    this.lua.mailbox.bytes.set(bytes, this.argumentAt);
     return this.call(flight ? 'load' : 'check', flight, bytes.length) ?? this.takeWrites();
   }
 
@@ -90,15 +95,15 @@ export class Sandbox {
 
   applyWrites(flight: Flight): void {
     const { writes } = this;
-    for (let i = 0; i < 2 * this.writeCount; i += 2) {
-      VARIABLES[writes[i]].write?.(flight, writes[i + 1]);
+    for (let i = 0; i < writes.length; i++) {
+      if (!Number.isNaN(writes[i])) WRITABLE[i].write?.(flight, writes[i]);
     }
   }
 
   aerodynamics(flight: Flight, coefficients: Coefficients): Failure | undefined {
     const sent = this.lua.mailbox.view;
     for (let i = 0; i < COEFFICIENTS.length; i++) {
-      sent.setFloat64(ARGUMENT_AT + 8 * i, coefficients[COEFFICIENTS[i]], true);
+      sent.setFloat64(this.argumentAt + 8 * i, coefficients[COEFFICIENTS[i]], true);
     }
     const failure = this.call('aerodynamics', flight, 8 * COEFFICIENTS.length);
     if (failure) return failure;
@@ -111,7 +116,7 @@ export class Sandbox {
 
   draw(flight: Flight): Failure | undefined {
     const failure = this.call('draw', flight, 0);
-    if (!failure) this.shapes = unpackShapes((readValue(this.lua.mailbox, 1) as LuaValue[])[0]);
+    if (!failure) this.shapes = unpackShapes(this.lua.mailbox, 1, this.answerBytes);
     return failure;
   }
 
@@ -122,11 +127,11 @@ export class Sandbox {
   private call(name: CallName, flight: Flight | undefined, argumentBytes: number) {
     const { view } = this.lua.mailbox;
     view.setUint8(0, CALLS.indexOf(name));
-    for (let i = 0; flight && i < VARIABLES.length; i++) {
-      view.setFloat64(1 + 8 * i, VARIABLES[i].read(flight), true);
+    for (let i = 0; flight && i < this.sent.length; i++) {
+      view.setFloat64(1 + 8 * i, this.sent[i].read(flight), true);
     }
     try {
-      this.answerBytes = this.lua.call(ARGUMENT_AT + argumentBytes);
+      this.answerBytes = this.lua.call(this.argumentAt + argumentBytes);
     } catch (error) {
       return failed(messageOf(error));
     }
@@ -140,18 +145,14 @@ export class Sandbox {
 
   private takeWrites(): undefined {
     const { view } = this.lua.mailbox;
-    this.writeCount = (this.answerBytes - 1) / WRITE_BYTES;
-    for (let i = 0; i < this.writeCount; i++) {
-      this.writes[2 * i] = view.getUint8(1 + WRITE_BYTES * i);
-      this.writes[2 * i + 1] = view.getFloat64(2 + WRITE_BYTES * i, true);
-    }
+    for (let i = 0; i < this.writes.length; i++) this.writes[i] = view.getFloat64(1 + 8 * i, true);
   }
 }
 
 /** The first syntax error, if there is one. Nothing in the script runs. */
 export function checkScript(host: LuaHost, source: string): ConsoleLine | undefined {
-  const sandbox = new Sandbox(host);
-  const failure = sandbox.load(source);
+  const sandbox = new Sandbox(host, source);
+  const failure = sandbox.load();
   sandbox.close();
   return failure?.problem;
 }

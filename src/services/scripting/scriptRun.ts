@@ -56,14 +56,14 @@ export class ScriptRun {
     this.udp = udpServices(world.udp, this.console);
     this.defined = aircraft.defined;
     this.effects = [aircraft, weather, this.udp];
-    this.sandbox = new Sandbox(world.host, {
+    this.sandbox = new Sandbox(world.host, source, {
       ...aircraft.services,
       ...weather.services,
       ...this.udp.services,
       ...fileServices(world.files, this.console),
       print: (output) => void this.console.write(textOf(output as Bytes)),
     });
-    this.load(source, startOf);
+    this.load(startOf);
   }
 
   /** Calls the script's draw(), for the frame that is about to be shown. */
@@ -80,9 +80,9 @@ export class ScriptRun {
     await (this.released ??= this.release());
   }
 
-  private load(source: string, startOf: (aircraft: Aircraft) => Start): void {
+  private load(startOf: (aircraft: Aircraft) => Start): void {
     const { flight, sandbox, defined } = this;
-    const failure = sandbox.load(source, flight);
+    const failure = sandbox.load(flight);
     this.finishCall(!failure);
     if (failure) {
       this.fail(failure);

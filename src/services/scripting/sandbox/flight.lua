@@ -1,75 +1,74 @@
 -- state, controls and the aerodynamic coefficients, which cross as packed doubles.
 local fail = require("errors").fail
 local strict = require("strict")
-local finite, next, type = strict.finite, next, type
-local pack, rep, unpack, concat = string.pack, string.rep, string.unpack, table.concat
+local wire = require("wire")
+local names, finite, type, pack, unpack = wire.names, strict.finite, type, string.pack, string.unpack
 
-local names = require("wire").names
-
---- Compiles one assignment that fills a table from packed doubles, which is the quickest way.
-local function unpacker(fields)
-  local targets, switches = {}, {}
+-- One compiled statement moves a whole table, several times faster than a loop would.
+local function compile(template, fields)
+  local list, switches = {}, {}
   for index, field in ipairs(fields) do
-    targets[index] = "t." .. field.name
-    switches[index] = field.isSwitch and ("t.NAME = t.NAME ~= 0"):gsub("NAME", field.name) or ""
+    list[index] = "t." .. field.name
+    switches[index] = field.isSwitch and ("t.%s = t.%s ~= 0"):format(field.name, field.name) or ""
   end
-  local source = "local unpack, format = ... return function(t, bytes, at) %s = unpack(format, bytes, at) %s end"
-  return load(source:format(concat(targets, ","), concat(switches, " ")))(unpack, "<" .. rep("d", #fields))
+  local body = template:gsub("%u+", { FIELDS = table.concat(list, ","), SWITCHES = table.concat(switches, " ") })
+  local chunk = load("local pack, unpack, format = ... return function(t, bytes, at) " .. body .. " end")
+  return chunk(pack, unpack, "<" .. ("d"):rep(#fields))
 end
 
-local unpackState, unpackCoefficients = unpacker(names.variables), unpacker(names.coefficients)
-local values, writable, written, coefficients = {}, {}, {}, {}
-for index, variable in ipairs(names.variables) do
-  variable.index = index - 1
-  if variable.isWritable then writable[variable.name] = variable end
+local PACK, UNPACK = "return pack(format, FIELDS)", "FIELDS = unpack(format, bytes, at)"
+local unpackState = compile(UNPACK .. " SWITCHES", names.sent)
+local packControls, unpackControls = compile(PACK, names.writable), compile(UNPACK, names.writable)
+local packCoefficients, unpackCoefficients = compile(PACK, names.coefficients), compile(UNPACK, names.coefficients)
+local UNWRITTEN = pack("<d", 0 / 0):rep(#names.writable)
+
+local function byName(fields)
+  local members = {}
+  for _, field in ipairs(fields) do members[field.name] = field end
+  return members
 end
 
-local flight = { stateBytes = 8 * #names.variables }
+local values, written, coefficients = {}, {}, {}
+local writable = byName(names.writable)
 local mayControl
 
-local function writeControl(name, value, variable)
+local function writeControl(_, name, value)
+  local variable = writable[name]
   if not mayControl then fail("controls can be set only in step() or while the script loads") end
-  if variable.isSwitch and type(value) == "boolean" then value = value and 1 or 0 end
-  written[variable] = finite(value, "controls.", name)
+  if variable.isSwitch and (value == true or value == false) then value = value and 1 or 0 end
+  if type(value) ~= "number" or value - value ~= 0 then finite(value, "controls.", name) end
+  written[name] = value
 end
 
 local function readControl(name, variable)
-  local value = written[variable]
-  if value == nil then return values[name] end
+  local value = written[name]
+  if value ~= value then return values[name] end
   if variable.isSwitch then return value >= 0.5 end
   return value
 end
 
-flight.state = strict.view("state", values)
-flight.controls = strict.view("controls", writable, writeControl, readControl)
-flight.coefficients = strict.view("coefficients", coefficients, function(name, value)
-  coefficients[name] = finite(value, "coefficients.", name)
-end)
+local function writeCoefficient(_, name, value)
+  coefficients[name] = coefficients[name] and finite(value, "coefficients.", name)
+end
+
+local flight = {
+  stateBytes = 8 * #names.sent,
+  -- Only the variables that the source names are sent with each call. Any other is asked for.
+  state = strict.view("state", byName(names.variables), nil, function(name) return (wire.ask("read", name)) end, values),
+  controls = strict.view("controls", writable, writeControl, readControl),
+  coefficients = strict.view("coefficients", coefficients, writeCoefficient),
+}
 
 --- Takes the state from a message, and forgets what the last call wrote.
 function flight.begin(message, at, controlling)
   unpackState(values, message, at)
+  unpackControls(written, UNWRITTEN)
   mayControl = controlling
-  for variable in next, written do written[variable] = nil end
 end
 
---- The index and value of each control that was written.
-function flight.packControls()
-  local packed = ""
-  for variable, value in next, written do packed = packed .. pack("<Bd", variable.index, value) end
-  return packed
-end
-
-function flight.unpackCoefficients(message, at)
-  unpackCoefficients(coefficients, message, at)
-end
-
-function flight.packCoefficients()
-  local packed = ""
-  for index = 1, #names.coefficients do
-    packed = packed .. pack("<d", coefficients[names.coefficients[index].name])
-  end
-  return packed
-end
+--- NaN stands for a control that was not written.
+function flight.packControls() return packControls(written) end
+function flight.packCoefficients() return packCoefficients(coefficients) end
+function flight.unpackCoefficients(message, at) unpackCoefficients(coefficients, message, at) end
 
 return flight

@@ -28,9 +28,9 @@ local function callback(name)
   return value
 end
 
-local function invoke(name, ...)
-  local defined = callback(name)
-  if defined then defined(...) end
+local function invoke(name, argument)
+  local defined = env[name]
+  if defined then defined(argument) end
 end
 
 local function nothing() return "" end

@@ -1,24 +1,24 @@
--- What draw() puts over the view. It crosses once a frame, as one list.
+-- What draw() puts over the view. It crosses once a frame, packed for ../overlay.ts.
 local fail = require("errors").fail
 local strict = require("strict")
-local wire = require("wire")
-local finite, tostring, sub, concat = strict.finite, tostring, string.sub, table.concat
+local finite, tostring, pack, sub, concat = strict.finite, tostring, string.pack, string.sub, table.concat
 
 local MOST_SHAPES = 64
 local LONGEST_TEXT_BYTES = 200
 
-local colours = wire.names.colours
-local isColour = {}
-for _, colour in ipairs(colours) do isColour[colour] = true end
+local colours = require("wire").names.colours
+local colourIndex = {}
+for index, colour in ipairs(colours) do colourIndex[colour] = index - 1 end
+local KIND_INDEX = { text = 0, line = 1, gauge = 2 }
 
 local shapes -- present only inside draw()
 
-local function add(kind, colour, x, y, ...)
+local function add(kind, colour, x, y, text, a, b, c)
   if not shapes then fail("screen." .. kind .. " works only in draw()") end
   if #shapes == MOST_SHAPES then fail("draw() can show at most " .. MOST_SHAPES .. " things") end
-  colour = colour or colours[1]
-  if not isColour[colour] then fail("the colour must be one of " .. concat(colours, ", ")) end
-  shapes[#shapes + 1] = { kind, colour, finite(x, kind, "'s x"), finite(y, kind, "'s y"), ... }
+  colour = colourIndex[colour or colours[1]] or fail("the colour must be one of " .. concat(colours, ", "))
+  x, y = finite(x, kind, "'s x"), finite(y, kind, "'s y")
+  shapes[#shapes + 1] = pack("<BBddddds1", KIND_INDEX[kind], colour, x, y, a or 0, b or 0, c or 0, text)
 end
 
 local function short(text)
@@ -33,7 +33,7 @@ function api.text(x, y, text, colour)
 end
 
 function api.line(x, y, toX, toY, colour)
-  add("line", colour, x, y, finite(toX, "line", "'s toX"), finite(toY, "line", "'s toY"))
+  add("line", colour, x, y, "", finite(toX, "line", "'s toX"), finite(toY, "line", "'s toY"))
 end
 
 function api.gauge(x, y, label, value, min, max, colour)
@@ -45,6 +45,6 @@ end
 local screen = { api = strict.view("screen", api) }
 
 function screen.begin(drawing) shapes = drawing and {} or nil end
-function screen.pack() return wire.encode(shapes) end
+function screen.pack() return concat(shapes) end
 
 return screen

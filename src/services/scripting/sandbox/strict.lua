@@ -15,25 +15,25 @@ local function unknown(title, members, key)
   fail(title .. "." .. name .. " does not exist" .. hint)
 end
 
---- A view of `members`. Assignments go to `write` if there is one, and reads to `read`.
-function strict.view(title, members, write, read)
+--- A view of `members`, in which any other name is an error. `write` is its __newindex. A value
+--- comes from `cache` if it is there, else from `read(name, member)`, or is the member itself.
+function strict.view(title, members, write, read, cache)
   setmetatable(members, { __index = function(_, key) unknown(title, members, key) end })
-  local function get(_, key)
-    if read then return read(key, members[key]) end
-    return members[key]
+  local values = members
+  if read then
+    values = setmetatable(cache or {}, { __index = function(_, key) return read(key, members[key]) end })
+  end
+  local function refuse(_, key)
+    if members[key] ~= nil then fail(title .. "." .. key .. " is read-only") end
   end
   return setmetatable({}, {
     __metatable = false,
-    __index = read and get or members,
-    __newindex = function(_, key, value)
-      local member = members[key]
-      if not write then fail(title .. "." .. key .. " is read-only") end
-      write(key, value, member)
-    end,
+    __index = values,
+    __newindex = write or refuse,
     __pairs = function()
       return function(_, previous)
         local key = next(members, previous)
-        if key then return key, get(nil, key) end
+        if key then return key, values[key] end
       end
     end,
   })

@@ -1,4 +1,5 @@
--- The parts of the API that the app carries out: see ../services.ts.
+-- The parts of the API that the app carries out: see the services that ../scriptRun.ts gathers.
+local fail = require("errors").fail
 local strict = require("strict")
 local wire = require("wire")
 local ask, names = wire.ask, wire.names
@@ -15,7 +16,10 @@ end
 --- Fields that the app keeps, beside any functions.
 local function settings(title, members)
   for _, name in ipairs(names[title]) do members[name] = false end
-  local function write(name, value) ask(title .. ".set", name, value) end
+  local function write(_, name, value)
+    if members[name] then fail(title .. "." .. name .. " is read-only") end
+    ask(title .. ".set", name, value)
+  end
   local function read(name, member) return member or (ask(title .. ".get", name)) end
   return strict.view(title, members, write, read)
 end

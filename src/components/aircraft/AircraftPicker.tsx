@@ -38,6 +38,7 @@ export function AircraftPicker(props: AircraftPickerProps) {
         selected={value.kind === 'twin'}
         onPress={() => onChoose({ kind: 'twin' })}
       />
+      <DesignChoices {...props} />
       {own.length > 0 && (
         <Section title="My Scripts">
           {own.map((script) =>
@@ -46,7 +47,6 @@ export function AircraftPicker(props: AircraftPickerProps) {
         </Section>
       )}
       <Section title="Example scripts">{EXAMPLES.map((example) => scriptItem(example))}</Section>
-      <DesignChoices {...props} />
     </Dialog>
   );
 }

@@ -5,12 +5,11 @@ import { noticeShown } from '../../redux/notices';
 import { loadScenery } from '../../services/airport/scenery/loadScenery';
 import type { Start } from '../../services/flight/start';
 import { messageOf } from '../../utils/errors';
-import { M_PER_FT } from '../../utils/units';
 import { FlightSession } from './FlightSession';
 import { useChosenAircraft } from './useChosenAircraft';
 
 /** Level under the glide path, with minutes of room to try a script in. */
-const SCRIPT_START: Start = { kind: 'level', nm: 10, altM: 3000 * M_PER_FT, iasKt: 120 };
+const SCRIPT_START: Start = { kind: 'final', nm: 10, belowDeg: 0.3 };
 
 /** The screen's one session, restarted whenever another aircraft is chosen. */
 export function useFlightSession(): FlightSession {

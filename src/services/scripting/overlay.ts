@@ -27,7 +27,17 @@ export function unpackShapes({ bytes, view }: Mailbox, at: number, end: number):
     } else {
       const text = bytes.toString('utf8', at + TEXT_AT, next);
       if (kind === TEXT) shapes.push({ kind: 'text', colour, x, y, text });
-      else shapes.push({ kind: 'gauge', colour, x, y, label: text, value: number(2), min: number(3), max: number(4) });
+      else
+        shapes.push({
+          kind: 'gauge',
+          colour,
+          x,
+          y,
+          label: text,
+          value: number(2),
+          min: number(3),
+          max: number(4),
+        });
     }
     at = next;
   }

@@ -1,6 +1,6 @@
 -- A whole aircraft and its ILS autopilot:
--- approach, flare and rollout. Try it with a
--- 15 kt crosswind from the instructor panel.
+-- approach, flare and rollout. In the instructor
+-- panel, reposition it at 1 NM in a crosswind.
 
 local APPROACH_KT = 93
 
@@ -121,6 +121,7 @@ function modes.ROLLOUT(dt)
 end
 
 autopilot.disconnect()
+controls.gear, controls.flaps = true, 1
 
 function step(dt)
   -- The first step finds this aircraft in trim.

@@ -15,6 +15,29 @@ export function addScaled(target: Float64Array, scale: number, source: Float64Ar
   for (let i = 0; i < length; i++) target[i] += scale * source[i];
 }
 
+/** target −= matrix × vector. Rows go in pairs, which share each read of the vector. */
+export function subtractProduct(
+  target: Float64Array,
+  matrix: Float64Array[],
+  vector: Float64Array,
+): void {
+  const { length } = vector;
+  for (let first = matrix.length - 1; first >= 0; first -= 2) {
+    const second = Math.max(first - 1, 0);
+    const firstRow = matrix[first];
+    const secondRow = matrix[second];
+    let firstRest = target[first];
+    let secondRest = target[second];
+    for (let i = 0; i < length; i++) {
+      const value = vector[i];
+      firstRest -= firstRow[i] * value;
+      secondRest -= secondRow[i] * value;
+    }
+    target[first] = firstRest;
+    target[second] = secondRest;
+  }
+}
+
 /**
  * One step of Gauss-Jordan elimination with row pivoting. Once every column of the square part
  * has had its step, the columns to the right of it hold the solutions.

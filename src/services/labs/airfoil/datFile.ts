@@ -1,5 +1,5 @@
 import { LEAST_POINTS, readDatRows, TWO_SECTIONS } from './datRows';
-import { checkOutline, joinSurfaces, type Outline, type Point } from './outline';
+import { checkOutline, cosineSpacing, joinSurfaces, type Outline, type Point } from './outline';
 
 export const MAX_DAT_BYTES = 1e6;
 
@@ -8,6 +8,8 @@ const LEAST_TURN = 0.1;
 /** Tables often leave out one surface's last row, at 95 % of chord. */
 const MOST_SHORTFALL = 0.051;
 const MOST_HEIGHT = 1.5;
+/** More would add nothing to the shape, and make a record too large for a phone's storage. */
+const MOST_POINTS_PER_SURFACE = 500;
 
 function extentOf(points: Point[], axis: 'x' | 'y') {
   const least = points.reduce((min, point) => Math.min(min, point[axis]), Infinity);
@@ -86,6 +88,14 @@ function checkCount(points: Point[]): void {
   throw new Error(`The file has ${count}; an airfoil needs at least ${LEAST_POINTS}.`);
 }
 
+function thinned(surface: Point[]): Point[] {
+  if (surface.length <= MOST_POINTS_PER_SURFACE) return surface;
+  const kept = cosineSpacing(MOST_POINTS_PER_SURFACE).map((share) =>
+    Math.round(share * (surface.length - 1)),
+  );
+  return [...new Set(kept)].map((i) => surface[i]);
+}
+
 /** Twice the enclosed area, positive when the upper surface comes first. */
 const signedArea = (outline: Outline) =>
   outline.reduce((sum, from, i) => {
@@ -100,7 +110,7 @@ export function readDat(text: string): { title?: string; outline: Outline } {
   checkCount(points);
   const surfaces = surfacesOf(inChords(points));
   checkEnds(surfaces);
-  const outline = joinSurfaces(surfaces[0], surfaces[1]);
+  const outline = joinSurfaces(thinned(surfaces[0]), thinned(surfaces[1]));
   if (signedArea(outline) < 0) outline.reverse();
   checkCount(outline);
   checkOutline(outline);

@@ -1,5 +1,5 @@
 import { parseDecimal } from '../../../utils/text';
-import type { Point } from './outline';
+import { foremostIndex, type Point } from './outline';
 
 export const LEAST_POINTS = 10;
 export const TWO_SECTIONS = 'The file holds more than one section. Save each in its own file.';
@@ -14,6 +14,7 @@ interface Line {
 const DOS_END_OF_FILE = '\x1a';
 /** Multi-element files put this pair between their sections. */
 const ELEMENT_SEPARATOR = 999;
+const NEARLY_CLOSED = 0.95;
 const LONGEST_ROW = 200;
 const LONGEST_QUOTE = 40;
 
@@ -54,11 +55,20 @@ function notNumbers({ number, text }: Line): Error {
   return new Error(`Line ${number} is not a pair of numbers: "${quote}".`);
 }
 
-/** True once the rows have come back to the trailing edge that they left. */
-function isClosed(points: Point[]): boolean {
-  if (points.length < LEAST_POINTS) return false;
-  const [first, second] = points;
-  return second.x < first.x && points[points.length - 1].x >= first.x;
+/** How far the rows have come back towards the trailing edge that they left: 1 when they are there. */
+function closureOf(points: Point[]): number {
+  if (points.length < LEAST_POINTS) return 0;
+  const noseX = points[foremostIndex(points)].x;
+  const [firstX, lastX] = [points[0].x - noseX, points[points.length - 1].x - noseX];
+  return firstX > lastX / 2 ? lastX / firstX : 0;
+}
+
+/** Throws unless the first of these lines starts a footer, which may quote a few numbers. */
+function checkFooter(lines: Line[], pointsBefore: Point[]): void {
+  const rows = lines.filter(({ point }) => point).length;
+  const closure = closureOf(pointsBefore);
+  if (closure > NEARLY_CLOSED && rows >= LEAST_POINTS) throw new Error(TWO_SECTIONS);
+  if (closure < 1 && (rows > 0 || isBrokenRow(lines[0]))) throw notNumbers(lines[0]);
 }
 
 /** The number pairs between a file's header and its footer. Text among them is refused. */
@@ -68,28 +78,18 @@ export function readDatRows(fileText: string): { title?: string; points: Point[]
     .split(/\r\n?|\n/)
     .flatMap((raw, index) => (/[^\s,;"]/.test(raw) ? readLine(raw, index) : []))
     .filter(({ cells }) => cells.length > 0);
-  // A number pair with text straight after it belongs to the header.
-  const start = lines.findIndex(
-    (line, i) =>
-      isCoordinateRow(line) &&
-      (i > 0 || !lines[1] || isCoordinateRow(lines[1]) || line.text.includes('.')),
-  );
+  const start = lines.findIndex(isCoordinateRow);
   if (start < 0)
     throw new Error('The file has no coordinates: expected an x and a y on each line.');
 
   const points: Point[] = [];
-  for (const [offset, line] of lines.slice(start).entries()) {
-    if (line.point?.x === ELEMENT_SEPARATOR && line.point.y === ELEMENT_SEPARATOR) {
+  for (const { point } of lines.slice(start)) {
+    if (!point) break;
+    if (point.x === ELEMENT_SEPARATOR && point.y === ELEMENT_SEPARATOR)
       throw new Error(TWO_SECTIONS);
-    }
-    if (line.point) {
-      points.push(line.point);
-      continue;
-    }
-    const rowsAfter = lines.slice(start + offset).filter(({ point }) => point).length;
-    if (isClosed(points) && rowsAfter >= LEAST_POINTS) throw new Error(TWO_SECTIONS);
-    if (!isClosed(points) && (rowsAfter > 0 || isBrokenRow(line))) throw notNumbers(line);
-    break;
+    points.push(point);
   }
+  const rest = lines.slice(start + points.length);
+  if (rest.length > 0) checkFooter(rest, points);
   return { title: start > 0 ? lines[0].text : undefined, points };
 }

@@ -1,31 +1,36 @@
 // The correlations of Drela and Giles, AIAA Journal 25 (10), 1987, with Drela's later refits as
 // printed in Fidkowski, AIAA Journal 60 (5), 2022. `hk` is the kinematic shape factor, `reTheta`
 // the Reynolds number of the momentum thickness, and dissipation is 2 CD / H*.
+// Each fit works out its attached and separated forms before it chooses: a branch first taken at
+// the stall would make a JIT compile the solver all over again.
 import { smoothstep } from '../../../../utils/math';
 
 /** The equilibrium locus G = A √(1 + B β). */
 export const LOCUS_A = 6.7;
 export const LOCUS_B = 0.75;
+const LOG_200 = Math.log(200);
 
 export function laminarEnergyShape(hk: number): number {
   const excess = hk - 4.35;
-  const square = excess * excess;
-  if (excess >= 0) return 1.528 + (0.015 * square) / hk;
-  return 1.528 + square * ((0.0111 - 0.0278 * excess) / (hk + 1) - 0.0002 * hk * hk);
+  const attached = (0.0111 - 0.0278 * excess) / (hk + 1) - 0.0002 * hk * hk;
+  const separated = 0.015 / hk;
+  return 1.528 + excess * excess * (excess < 0 ? attached : separated);
 }
 
 export function laminarFriction(hk: number, reTheta: number): number {
   const margin = 5.5 - hk;
-  if (margin > 0) return ((0.0727 * margin * margin * margin) / (hk + 1) - 0.07) / reTheta;
   const reversal = 1 - 1 / (hk - 4.5);
-  return (0.015 * reversal * reversal - 0.07) / reTheta;
+  const attached = (0.0727 * margin * margin * margin) / (hk + 1);
+  const separated = 0.015 * reversal * reversal;
+  return ((margin > 0 ? attached : separated) - 0.07) / reTheta;
 }
 
 export function laminarDissipation(hk: number, reTheta: number): number {
   const margin = 4 - hk;
   const square = margin * margin;
-  if (margin > 0) return (0.207 + 0.00205 * square * square * margin * Math.sqrt(margin)) / reTheta;
-  return (0.207 - (0.0016 * square) / (1 + 0.02 * square)) / reTheta;
+  const attached = 0.00205 * square * margin * Math.sqrt(Math.abs(margin));
+  const separated = -0.0016 / (1 + 0.02 * square);
+  return (0.207 + square * (margin > 0 ? attached : separated)) / reTheta;
 }
 
 /** θ dN/ds: the growth of the most amplified Tollmien-Schlichting wave. */
@@ -41,18 +46,15 @@ export function amplification(hk: number, logReTheta: number): number {
   return ramp * perReTheta * reThetaGrowth;
 }
 
-export function turbulentEnergyShape(hk: number, reTheta: number): number {
+export function turbulentEnergyShape(hk: number, reTheta: number, logReTheta: number): number {
   const separationHk = 3 + 400 / Math.max(reTheta, 400);
-  const boundedRe = Math.max(reTheta, 200);
-  const least = 1.5 + 4 / boundedRe;
+  const least = 1.5 + 4 / Math.max(reTheta, 200);
   const excess = hk - separationHk;
-  if (excess < 0) {
-    const share = excess / (separationHk - 1);
-    return least + ((2 - least) * share * share * 1.5) / (hk + 0.5);
-  }
-  const logRe = Math.log(boundedRe);
+  const logRe = Math.max(logReTheta, LOG_200);
   const spread = excess + 4 / logRe;
-  return least + excess * excess * ((0.007 * logRe) / (spread * spread) + 0.015 / hk);
+  const attached = ((2 - least) * 1.5) / ((hk + 0.5) * (separationHk - 1) * (separationHk - 1));
+  const separated = (0.007 * logRe) / (spread * spread) + 0.015 / hk;
+  return least + excess * excess * (excess < 0 ? attached : separated);
 }
 
 /** Swafford's fit, for incompressible flow. */

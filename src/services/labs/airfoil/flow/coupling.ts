@@ -1,6 +1,6 @@
 import { Gmres } from '../../../../utils/gmres';
 import type { Job } from '../../../../utils/job';
-import { addScaled, dot, vectors } from '../../../../utils/linearSystems';
+import { addScaled, dot, subtractProduct, vectors } from '../../../../utils/linearSystems';
 import type { Layer } from './layer';
 import { March } from './march';
 import type { OuterFlow } from './outerFlow';
@@ -78,8 +78,8 @@ export class Coupling {
     addScaled(response.masses, 1, layer.masses);
     addScaled(response.speeds, -1, inviscid);
     this.findMismatch();
-    for (let i = 0; i < mismatch.length; i++) mismatch[i] = -mismatch[i];
-    this.gmres.start(mismatch, KRYLOV_REDUCTION);
+    addScaled(this.forcing, -1, mismatch);
+    this.gmres.start(this.forcing, KRYLOV_REDUCTION);
   }
 
   private refineNewtonStep(): boolean {
@@ -93,10 +93,8 @@ export class Coupling {
 
   /** The response's speeds, less those that its mass defects cause in the outer flow. */
   private findMismatch(): void {
-    const { mismatch } = this;
-    const { influence } = this.outer;
-    const { speeds, masses } = this.response;
-    for (let i = 0; i < mismatch.length; i++) mismatch[i] = speeds[i] - dot(influence[i], masses);
+    this.mismatch.set(this.response.speeds);
+    subtractProduct(this.mismatch, this.outer.influence, this.response.masses);
   }
 
   /** Takes as much of the step as is safe. Returns the root mean square size of the whole step. */

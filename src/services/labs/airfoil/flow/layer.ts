@@ -16,6 +16,7 @@ export interface LayerNode {
   /** The distance from the first node of the surface, or of the wake. */
   readonly arc: number;
   readonly stiffness: number;
+  /** In the wake, which is never laminar, this is `turbulent` again. */
   readonly laminar: Step;
   readonly turbulent: Step;
   /** Whichever of the two the last march took. */

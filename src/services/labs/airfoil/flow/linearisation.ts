@@ -11,6 +11,11 @@ const ERRORS = UNKNOWNS;
 const UPSTREAM = ERRORS + UNKNOWNS;
 const FORCING = UPSTREAM + UNKNOWNS;
 
+/** Each equation answers to its own error, and the law to the forcing too. */
+const BLANK_ROWS = vectors(UNKNOWNS, FORCING + 1);
+BLANK_ROWS.forEach((row, i) => (row[ERRORS + i] = 1));
+BLANK_ROWS[LAW][FORCING] = -1;
+
 const nudgedErrors = new Float64Array(UNKNOWNS);
 
 /** One step's four equations, made linear and solved for its four unknowns. */
@@ -31,8 +36,7 @@ export class Linearisation {
     const { rows } = this;
     const { station } = to;
     const [starts, ends] = [from.nudged(), to.nudged()];
-    for (let i = 0; i < UNKNOWNS; i++) rows[i].fill(0)[ERRORS + i] = 1;
-    rows[LAW][FORCING] = -1;
+    for (let i = 0; i < UNKNOWNS; i++) rows[i].set(BLANK_ROWS[i]);
     for (let i = 0; i < UNKNOWNS; i++) {
       const massChange = ends[i].massDefect - station.massDefect;
       this.massGains[i] = massChange / station.massDefect / NUDGE;

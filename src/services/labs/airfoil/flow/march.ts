@@ -29,8 +29,8 @@ export class March {
     this.cold = cold;
     this.failures = 0;
     this.findStagnation();
-    this.marchSide(this.leaveStagnation(layer.stagnation, -1), 0, -1);
-    this.marchSide(this.leaveStagnation(layer.stagnation + 1, 1), layer.wakeStart - 1, 1);
+    this.marchSide(layer.stagnation, 0, -1);
+    this.marchSide(layer.stagnation + 1, layer.wakeStart - 1, 1);
     this.marchWake();
     return this.failures <= MOST_FAILURES;
   }
@@ -71,26 +71,35 @@ export class March {
     return last;
   }
 
-  private marchSide(start: number, tail: number, side: Side): void {
+  private marchSide(first: number, tail: number, side: Side): void {
     const { nodes } = this.layer;
-    let upstream: Upstream = nodes[start].active;
-    let isLaminar = true;
-    for (let i = start + side; i !== tail + side; i += side) {
+    const turned = this.marchLaminar(this.leaveStagnation(first, side), tail, side);
+    const transition = this.layer.transitionOf(side);
+    transition.locate(turned, nodes[turned - side].laminar, nodes[turned].laminar);
+    this.marchTurbulent(turned, tail, side, transition);
+  }
+
+  /** Returns the first node behind the transition. */
+  private marchLaminar(start: number, tail: number, side: Side): number {
+    const { nodes } = this.layer;
+    for (let i = start + side; ; i += side) {
       const { laminar, turbulent } = nodes[i];
-      if (isLaminar) {
-        this.advance(i, side, laminar, upstream);
-        const amplification = laminar.station.state[TURBULENCE] + laminar.remainder[TURBULENCE];
-        // The wake is turbulent, so the last panel is the latest place for transition.
-        if (amplification >= CRITICAL_AMPLIFICATION || i === tail) {
-          const transition = this.layer.transitionOf(side);
-          transition.locate(i, upstream, laminar);
-          upstream = transition;
-          isLaminar = false;
-        }
-      } else laminar.warm = false;
-      if (isLaminar) turbulent.warm = false;
-      else this.advance(i, side, turbulent, upstream);
-      upstream = this.record(i, side, isLaminar ? laminar : turbulent);
+      this.advance(i, side, laminar, nodes[i - side].laminar);
+      const amplification = laminar.station.state[TURBULENCE] + laminar.remainder[TURBULENCE];
+      // The wake is turbulent, so the last panel is the latest place for transition.
+      if (amplification >= CRITICAL_AMPLIFICATION || i === tail) return i;
+      turbulent.warm = false;
+      this.record(i, side, laminar);
+    }
+  }
+
+  private marchTurbulent(first: number, last: number, side: Side, from: Upstream): void {
+    const { nodes } = this.layer;
+    for (let i = first; i !== last + side; i += side) {
+      const { laminar, turbulent } = nodes[i];
+      this.advance(i, side, turbulent, i === first ? from : nodes[i - side].turbulent);
+      if (i !== first && laminar !== turbulent) laminar.warm = false;
+      this.record(i, side, turbulent);
     }
   }
 
@@ -101,10 +110,7 @@ export class March {
     this.layer.joinAtTail(first.station.state, 0);
     first.evaluate();
     this.record(wakeStart, 1, first);
-    for (let i = wakeStart + 1; i < nodes.length; i++) {
-      this.advance(i, 1, nodes[i].active, nodes[i - 1].active);
-      this.record(i, 1, nodes[i].active);
-    }
+    this.marchTurbulent(wakeStart + 1, nodes.length - 1, 1, first);
   }
 
   private advance(i: number, side: Side, step: Step, upstream: Upstream): void {
@@ -119,10 +125,10 @@ export class March {
     if (this.failures <= MOST_FAILURES && !step.advance(upstream, law)) this.failures++;
   }
 
-  private record(i: number, side: Side, step: Step): Step {
+  private record(i: number, side: Side, step: Step): void {
     const { speeds, masses, nodes } = this.layer;
     speeds[i] = side * step.station.speed;
     masses[i] = side * step.station.massDefect;
-    return (nodes[i].active = step);
+    nodes[i].active = step;
   }
 }

@@ -132,21 +132,25 @@ export function* solveOuterFlow(mesh: Mesh): Job<OuterFlow, void> {
     const across = { x: -along.y, y: along.x };
     speeds.push(withoutVorticity(sheets.speedRow(wake[i], along, reach)));
     yield;
-    crossSpeeds[surface.length + i] = withoutVorticity(sheets.speedRow(wake[i], across, reach));
+    crossSpeeds.push(withoutVorticity(sheets.speedRow(wake[i], across, reach)));
     yield;
   }
 
+  const alongX = Float64Array.from(speeds, (row) => row[count]);
+  const alongY = Float64Array.from(speeds, (row) => row[count + 1]);
   return {
     influence: speeds.map((row) => row.slice(0, count)),
     inviscidSpeeds(alphaRad) {
       const [cos, sin] = [Math.cos(alphaRad), Math.sin(alphaRad)];
-      const speedOf = (row: Float64Array) => row[count] * cos + row[count + 1] * sin;
+      const inviscid = new Float64Array(count);
+      addScaled(inviscid, cos, alongX);
+      addScaled(inviscid, sin, alongY);
       // The real wake bends to follow the flow, so it feels the whole speed.
-      return new Float64Array(
-        speeds.map((row, i) =>
-          i > surface.length ? Math.hypot(speedOf(row), speedOf(crossSpeeds[i])) : speedOf(row),
-        ),
-      );
+      crossSpeeds.forEach((row, i) => {
+        const node = surface.length + 1 + i;
+        inviscid[node] = Math.hypot(inviscid[node], row[count] * cos + row[count + 1] * sin);
+      });
+      return inviscid;
     },
   };
 }

@@ -116,7 +116,8 @@ export class Station {
     const reTheta = Math.exp(logReTheta);
     const shear = Math.exp(this.state[TURBULENCE]);
     const energyShape = (this.energyShape =
-      (turbulentEnergyShape(hk, reTheta) + 0.028 * machSquared) / (1 + 0.014 * machSquared));
+      (turbulentEnergyShape(hk, reTheta, logReTheta) + 0.028 * machSquared) /
+      (1 + 0.014 * machSquared));
     const slip = Math.min(
       (energyShape / 2) * (1 - (hk - 1) / (LOCUS_B * shape)),
       onWall ? 0.98 : 0.99995,

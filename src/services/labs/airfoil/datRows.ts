@@ -44,9 +44,12 @@ function readLine(raw: string, index: number): Line {
   return { number: index + 1, text, cells, point };
 }
 
-/** A row such as `1.0000 ......`, which is a missing coordinate and not a title or a note. */
-const isBrokenRow = ({ point, cells }: Line) =>
-  !point && cells.length === 2 && /^\d*\.\d+$/.test(cells[0]);
+/** A row such as `1.0000 ......` or `NaN 0.0013`: a missing coordinate, not a title or a note. */
+function isBrokenRow({ point, cells }: Line): boolean {
+  if (point || cells.length > 2) return false;
+  const hasX = cells.length === 2 && /^\d*\.\d+$/.test(cells[0]);
+  return hasX || /^-?0?\.0[01]\d+$/.test(cells[cells.length - 1]);
+}
 
 const isCoordinateRow = (line: Line) => line.point !== undefined || isBrokenRow(line);
 

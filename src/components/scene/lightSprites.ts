@@ -53,7 +53,7 @@ export function appearance(env: Environment, lamps: Lamps) {
     .mul(mix(lamps.crowd, 1, fogginess))
     .div(env.thresholdLux)
     .max(1e-6);
-  const gate = smoothstep(0.55, 1.25, seen).div(lamps.crowd.pow(1.12));
+  const gate = smoothstep(0.55, 1.25, seen).div(lamps.crowd.pow(1.25));
   const justSeen = env.backgroundShare.mul(mix(0.45, 1.1, fogginess)).add(0.2);
   const peak = justSeen
     .mul(seen.pow(mix(0.38, 0.45, fogginess)))
@@ -96,7 +96,7 @@ export function createLightSprites(
   const lensPt = env.focalPt.mul(LENS_RADIUS_M).div(ray.lengthM);
   const sigmaPt = vec2(
     decades
-      .mul(mix(0.03, 0.07, max(darkness, fogginess)))
+      .mul(mix(darkness.mul(0.02).add(0.025), 0.07, fogginess))
       .add(CORE_SIGMA_PT)
       .add(fogginess.mul(0.14)),
     lensPt,
@@ -112,7 +112,7 @@ export function createLightSprites(
   const haloPt = mix(glarePt, fogPt, fogginess).mul(lamps.halo.sqrt()).min(MAX_HALO_PT);
   const haloPeak = justSeen
     .mul(seen.pow(0.25))
-    .mul(mix(0.045, 0.062, fogginess))
+    .mul(mix(0.085, 0.11, fogginess))
     .mul(lamps.halo.mul(lamps.emphasis).min(4).mul(gate));
 
   const radiusPt = max(haloPt, steadySigmaPt.mul(3.3)).mul(step(1e-4, gate));
@@ -122,7 +122,7 @@ export function createLightSprites(
   const shape = varying(vec3(corePeak, haloPeak, radiusPt.div(steadySigmaPt).pow2().mul(-0.5)));
   const radiusSquared = corner.dot(corner);
   const core = exp(radiusSquared.mul(shape.z)).mul(shape.x);
-  const halo = radiusSquared.mul(40).add(1).pow(-0.75).mul(shape.y);
+  const halo = radiusSquared.mul(90).add(1).pow(-0.75).mul(shape.y);
   const fadeToRim = radiusSquared.oneMinus().max(0).pow2();
   const color = varying(lamps.color);
   // A real lamp outshines the daylight around it. Here its core displaces some, to keep its hue.

@@ -1,4 +1,4 @@
-import { DrawerActions, useNavigation } from '@react-navigation/native';
+import { DrawerActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -14,8 +14,9 @@ export function MenuButton({ kind = 'bare' }: Pick<ButtonProps, 'kind'>) {
 
 function BackButton() {
   const navigation = useNavigation();
+  const focused = useIsFocused();
   // A screen opened by a link has nothing behind it.
-  if (!navigation.canGoBack()) return <MenuButton />;
+  if (focused && !navigation.canGoBack()) return <MenuButton />;
   return <Button label="Back" icon="arrow-left" iconOnly kind="bare" onPress={navigation.goBack} />;
 }
 

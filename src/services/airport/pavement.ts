@@ -122,8 +122,8 @@ export function pavementStrips(): Strip[] {
   const on24L = (strips: Strip[]) => moved(strips, ([xM, yM]) => [xM + thresholdXM, yM + centreYM]);
   return [
     // The service track beside the approach lights stops on each side of the highway.
-    lengthwise('gravel', -495, -BLAST_PAD_M, 22, 3),
-    lengthwise('gravel', -740, -580, 22, 3),
+    lengthwise('gravel', -495, -BLAST_PAD_M, 19, 2.5),
+    lengthwise('gravel', -740, -580, 19, 2.5),
     ...shoulders(RUNWAY_LENGTH_M),
     ...on24L(shoulders(lengthM)),
     ...TAXIWAYS.flatMap(({ widthM, centreline }) => along('shoulder', widthM + 12, centreline)),

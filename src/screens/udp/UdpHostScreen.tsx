@@ -77,7 +77,7 @@ export function UdpHostScreen() {
         value={form.draft.format}
         onChange={(format) => form.change({ format })}
       />
-      {saved.enabled && <LinkStatus />}
+      {saved.enabled && !UDP_UNAVAILABLE && <LinkStatus />}
     </Screen>
   );
 }

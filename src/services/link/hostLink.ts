@@ -27,7 +27,7 @@ export interface LinkTraffic {
   lastIgnored: string | null;
 }
 
-export interface LinkListener {
+interface LinkListener {
   onSendFailed(message: string): void;
   /** The host was flying and has stopped. */
   onHandBack(): void;

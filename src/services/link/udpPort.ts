@@ -24,7 +24,7 @@ export interface UdpPort {
 export type OpenUdpPort = (onSendFailed: (message: string) => void) => UdpPort;
 
 /** What a platform supplies. */
-export interface BoundSocket {
+interface BoundSocket {
   send(to: UdpEndpoint, bytes: Uint8Array, done: (error?: Error | null) => void): void;
   close(): Promise<void>;
 }

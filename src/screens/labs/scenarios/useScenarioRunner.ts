@@ -33,7 +33,7 @@ export function useScenarioRunner() {
   useEffect(() => () => flight?.close(), [flight]);
 
   const stop = () => setState({});
-  const fail = (error: unknown) => setState({ error: messageOf(error) });
+  const fail = (error: unknown) => setState({ error: `No result. ${messageOf(error)}` });
 
   async function begin(scenario: ScenarioName, choice: AircraftChoice, timeFactor: number) {
     const startedAt = new Date().toISOString();

@@ -22,7 +22,7 @@ export function pace(flight: ScenarioFlight, timeFactor: number, listener: PaceL
   function tick() {
     const nowMs = Date.now();
     const mostS = (LONGEST_GAP_MS / 1000) * timeFactor;
-    dueS = Math.min(dueS + ((nowMs - lastMs) / 1000) * timeFactor, flight.timeS + mostS);
+    dueS = Math.min(dueS + (Math.max(nowMs - lastMs, 0) / 1000) * timeFactor, flight.timeS + mostS);
     lastMs = nowMs;
     try {
       do flight.flyUntil(Math.min(dueS, flight.timeS + STRIDE_S));

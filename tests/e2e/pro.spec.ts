@@ -46,5 +46,5 @@ test('cancelling changes nothing, an unreachable store offers a retry, and pendi
   await tap(page, 'Try again');
   await expect(page.getByRole('status')).toContainText('pending');
   await tap(page, 'Approve pending');
-  await expect(page.getByRole('status')).toHaveText('Pro is active: monthly plan.');
+  await expect(page.getByRole('status')).toHaveText(['Pro is active: monthly plan.']);
 });

@@ -14,13 +14,15 @@ import { usePaywall } from './usePaywall';
 
 const FEATURES = [
   { icon: 'controller', words: 'Fly with Bluetooth and USB game controllers' },
-  { icon: 'lan-connect', words: 'Link to a host over UDP, in JSON or X-Plane format' },
-  { icon: 'airplane-cog', words: 'Fly the wings and engines you design in the labs' },
+  { icon: 'lan-connect', words: 'Link over UDP, in JSON or X-Plane format' },
+  { icon: 'airplane-cog', words: 'Fly your own wings and engines from the labs' },
 ] as const;
+
+const dayOf = (iso: string) => new Date(iso).toLocaleDateString('en', { month: 'long', day: 'numeric' });
 
 export function PaywallScreen() {
   const { proActive, plan, trialEnds } = useAppSelector((state) => state.entitlement);
-  const { offers, waiting, note, failure, buy, restore } = usePaywall();
+  const { offers, waiting, note, error, retry, buy, restore } = usePaywall();
   const heldRank = PLANS.findIndex((each) => each === plan);
   const upgrades = offers.filter((offer) => PLANS.indexOf(offer.plan) > heldRank);
   const inTrial = trialEnds !== undefined && Date.parse(trialEnds) > Date.now();
@@ -29,7 +31,7 @@ export function PaywallScreen() {
       {proActive && (
         <Text variant="label" tone="good" role="status">
           Pro is active: {plan} plan.
-          {inTrial && ` The free trial ends on ${new Date(trialEnds).toLocaleDateString()}.`}
+          {inTrial && ` The free trial ends on ${dayOf(trialEnds)}.`}
         </Text>
       )}
       <View style={styles.features}>
@@ -50,9 +52,9 @@ export function PaywallScreen() {
           />
         ))}
         {(waiting || note) && <Text role="status">{note ?? 'Waiting for the store…'}</Text>}
-        <ErrorText message={failure?.message} />
+        <ErrorText message={error} />
         <Row>
-          {failure && <Button label="Try again" kind="primary" onPress={failure.retry} />}
+          {retry && <Button label="Try again" kind="primary" onPress={retry} />}
           <Button label="Restore" onPress={restore} />
         </Row>
       </Section>

@@ -17,7 +17,8 @@ const NOTES = {
 interface Request {
   waiting?: boolean;
   note?: string;
-  failure?: { message: string; retry(): void };
+  error?: string;
+  retry?(): void;
 }
 
 /** The store's plans, and how the last request to it stands. */
@@ -35,20 +36,21 @@ export function usePaywall() {
     try {
       settle({ note: await call() });
     } catch (error) {
-      settle({ failure: { message: messageOf(error), retry: () => void send(call) } });
+      settle({ error: messageOf(error), retry: () => void send(call) });
     }
   }, []);
 
-  useFocusEffect(
-    useCallback(() => {
-      void send(async () => void setOffers(await billing.getPlans()));
-      // eslint-disable-next-line react-hooks/exhaustive-deps -- holding a plan uses up its trial
-    }, [send, heldPlan]),
+  const loadPlans = useCallback(
+    () => void send(async () => void setOffers(await billing.getPlans())),
+    [send],
   );
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- holding a plan uses up its trial
+  useFocusEffect(useCallback(loadPlans, [loadPlans, heldPlan]));
 
   return {
     ...request,
     offers,
+    retry: request.retry ?? (offers.length === 0 && !request.waiting ? loadPlans : undefined),
     buy: (plan: Plan) => send(async () => NOTES[await buyPro(store, billing, plan)]),
     restore: () => send(async () => NOTES[await restorePro(store, billing)]),
   };

@@ -18,7 +18,8 @@ const FEATURES = [
   { icon: 'airplane-cog', words: 'Fly your own wings and engines from the labs' },
 ] as const;
 
-const dayOf = (iso: string) => new Date(iso).toLocaleDateString('en', { month: 'long', day: 'numeric' });
+const dayOf = (iso: string) =>
+  new Date(iso).toLocaleDateString('en', { month: 'long', day: 'numeric' });
 
 export function PaywallScreen() {
   const { proActive, plan, trialEnds } = useAppSelector((state) => state.entitlement);

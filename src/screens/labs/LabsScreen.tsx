@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { Disclaimer } from '../../components/labs/Disclaimer';
 import { Section } from '../../components/ui/layout';
 import { ListItem } from '../../components/ui/ListItem';
@@ -56,11 +56,7 @@ export function LabsScreen() {
       {Object.entries(GROUPS).map(([group, labs]) => (
         <Section key={group} title={group}>
           {labs.map(({ route, ...lab }) => (
-            <ListItem
-              key={route}
-              {...lab}
-              onPress={() => navigation.dispatch(CommonActions.navigate(route))}
-            />
+            <ListItem key={route} {...lab} onPress={() => navigation.navigate(route)} />
           ))}
         </Section>
       ))}

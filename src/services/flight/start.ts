@@ -1,6 +1,6 @@
 import { M_PER_NM, MS_PER_KT, RAD_PER_DEG } from '../../utils/units';
 import { GLIDE_PATH_RAD, glidePathAltM } from '../airport/ils';
-import { RUNWAY_LENGTH_M, type GroundElevation } from '../airport/runway';
+import { GLIDE_PATH_ORIGIN_X_M, RUNWAY_LENGTH_M, type GroundElevation } from '../airport/runway';
 import type { Airframe } from './airframe';
 import { sampleAtmosphere, SEA_LEVEL } from './atmosphere';
 import { createControls } from './controls';
@@ -110,7 +110,8 @@ function startOnFinal(airframe: Airframe, world: World, { nm, belowDeg = 0 }: On
   const xM = Math.min(-nm * M_PER_NM, RUNWAY_LENGTH_M - LINE_UP_X_M);
   const lowestAltM = world.ground(xM, 0) + aircraft.gear.heightM + LEAST_WHEEL_HEIGHT_M;
   const altM = glidePathAltM(xM, 0, belowDeg);
-  if (xM > 0 && altM < lowestAltM) return park(airframe, world, xM, 1);
+  const isDown = xM > GLIDE_PATH_ORIGIN_X_M || (xM > 0 && altM < lowestAltM);
+  if (isDown) return park(airframe, world, xM, 1);
   putAt(airframe, world, xM, 0, Math.max(altM, lowestAltM));
   setConfiguration(airframe, 1, true);
   flyAlong(airframe, aircraft.approachKt, 0, belowDeg > 0 ? 0 : -Math.tan(GLIDE_PATH_RAD));

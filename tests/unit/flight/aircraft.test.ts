@@ -74,19 +74,20 @@ describe('the trim solver', () => {
     ).toBeLessThan(0.15);
   });
 
-  it('is at rest when repositioned past the touchdown point', () => {
-    expect(fly(onFinal(-0.5), 3).state).toMatchObject({ xM: expect.closeTo(926, 1), onGround: 1 });
+  it.each([-0.16, -0.5, -1.7])('is at rest when repositioned to %s NM, on the runway', (nm) => {
+    const { state } = fly(onFinal(nm), 3);
+    expect(state).toMatchObject({ xM: expect.closeTo(-nm * 1852, 1), onGround: 1 });
   });
 
-  const clean = (changes) =>
+  const flapped = (changes) =>
     withAerodynamics({ fullFlaps: { ...LIGHT_TWIN.aerodynamics.fullFlaps, ...changes } });
   it.each([
     [/stalls at 101 kt/, { ...LIGHT_TWIN, massKg: 5000 }],
     [/must give \d+ N and has \d+ N/, jet(1, 1, 0.05)],
-    [/of trim/, clean({ pitchZero: -0.4 })],
+    [/of trim/, flapped({ pitchZero: -0.4 })],
     [
       /too little drag/,
-      { ...jet(1, 1), aerodynamics: clean({ dragMin: 0, dragInduced: 0 }).aerodynamics },
+      { ...jet(1, 1), aerodynamics: flapped({ dragMin: 0, dragInduced: 0 }).aerodynamics },
     ],
   ])('says why it fails, and leaves the flight as it was: %s', (why, aircraft) => {
     const [flight, untouched] = [0, 1].map(() =>

@@ -72,6 +72,14 @@ describe('the autoland', () => {
     expect(flight.report.rolloutMaxOffsetM).toBeLessThan(3);
   });
 
+  it('recovers and lands when engaged in a stall', () => {
+    const flight = onFinal(5);
+    flight.touch.pitch = 1;
+    expect(fly(flight, 6).state.stallWarning).toBe(1);
+    flight.touch.pitch = 0;
+    expect(fly(coupled(flight), 400).outcome).toBe('landed');
+  });
+
   it.each([0, -0.1, -0.14])('lands when engaged %s NM from the threshold', (nm) => {
     expect(fly(coupled(onFinal(nm)), 90).outcome).toBe('landed');
   });

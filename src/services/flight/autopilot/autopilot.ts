@@ -24,6 +24,7 @@ import { CYCLE_S, STEPS_PER_CYCLE, type Plant } from './plant';
 
 /** With the flaps up it flies this much faster than the approach speed. */
 const CLEAN_SPEED_RATIO = 1.25;
+const SLOW_SPEED_RATIO = 0.92;
 /** Throttle travel per second. */
 const FLARE_RETARD_PER_S = 0.12;
 const BRISK_PER_S = 0.7;
@@ -99,6 +100,11 @@ export class Autopilot {
     return aircraft.approachKt * MS_PER_KT * lerp(CLEAN_SPEED_RATIO, 1, state.flapPosition);
   }
 
+  /** A headwind dies away near the ground, and then the flare needs the power left on. */
+  private get isSlow(): boolean {
+    return this.plant.state.iasMs < SLOW_SPEED_RATIO * this.targetSpeedMs;
+  }
+
   private flyVertically(): void {
     const { pitch } = this;
     const { state } = this.plant;
@@ -130,7 +136,7 @@ export class Autopilot {
     const { thrust } = this.modes;
     if (thrust === 'SPEED') this.throttle.holdSpeed(this.targetSpeedMs);
     else if (thrust === 'CLIMB') this.throttle.moveTo(1, BRISK_PER_S);
-    else this.throttle.moveTo(0, FLARE_RETARD_PER_S);
+    else this.throttle.moveTo(0, this.isSlow ? 0 : FLARE_RETARD_PER_S);
   }
 
   private rollOut(): void {

@@ -8,11 +8,16 @@ const LEVER_TRAVEL_PER_S = 0.25;
 /** Airspeed is trusted over this time, and the accelerometers within it, so gusts move no lever. */
 const SPEED_BLEND_S = 2.5;
 const SPEED_GAIN_PER_S = 0.25;
+/** As a pilot does, it adds speed once the needle swings more than gusts of 10 kt swing it. */
+const TOLERATED_ROUGHNESS_MS = 1.2;
+const ROUGHNESS_LAG_S = 15;
+const GUST_MARGIN = 4;
 const MOST_ACCELERATION_MS2 = 0.6;
 
 export class Autothrottle {
   private lever = 0;
   private speedMs = 0;
+  private roughnessMs = 0;
 
   constructor(private readonly plant: Plant) {}
 
@@ -20,6 +25,7 @@ export class Autothrottle {
     const { state, controls } = this.plant;
     this.lever = (controls.throttleLeft + controls.throttleRight) / 2;
     this.speedMs = state.iasMs;
+    this.roughnessMs = 0;
   }
 
   holdSpeed(iasMs: number): void {
@@ -30,8 +36,11 @@ export class Autothrottle {
         state.normalG * Math.sin(state.alphaRad) -
         state.climbMs / airspeedMs(state));
     this.speedMs += (alongMs2 + (state.iasMs - this.speedMs) / SPEED_BLEND_S) * CYCLE_S;
+    const gustMs = Math.abs(state.iasMs - this.speedMs);
+    this.roughnessMs += ((gustMs - this.roughnessMs) * CYCLE_S) / ROUGHNESS_LAG_S;
+    const marginMs = GUST_MARGIN * Math.max(this.roughnessMs - TOLERATED_ROUGHNESS_MS, 0);
     const wantedMs2 = clamp(
-      SPEED_GAIN_PER_S * (iasMs - this.speedMs),
+      SPEED_GAIN_PER_S * (iasMs + marginMs - this.speedMs),
       -MOST_ACCELERATION_MS2,
       2 * MOST_ACCELERATION_MS2,
     );

@@ -43,6 +43,7 @@ const CAPTURE_LEAD_S = 1.5;
 const DECISION_HEIGHT_M = 50 * M_PER_FT;
 const LEAST_RUNWAY_LEFT_M = 1200;
 const MOST_OFFSET_M = RUNWAY_WIDTH_M / 3;
+const DRIFT_LEAD_S = 2;
 const AIRBORNE_AGAIN_M = 1;
 
 function hasRoomToLand(state: Sensors, { toThresholdM }: Navigator): boolean {
@@ -59,11 +60,9 @@ function hasReachedPath(state: Sensors, navigator: Navigator): boolean {
 function mustGoAround(state: Sensors, navigator: Navigator): boolean {
   if (!state.localizerValid) return true;
   if (navigator.toThresholdM < 0 && !hasRoomToLand(state, navigator)) return true;
-  const isLinedUp = Math.abs(navigator.rightOfCourseM + 2 * state.vyMs) < MOST_OFFSET_M;
-  return (
-    state.radioHeightM < DECISION_HEIGHT_M &&
-    !(isLinedUp && state.vxMs > 0 && state.gearPosition === 1)
-  );
+  if (state.radioHeightM > DECISION_HEIGHT_M) return false;
+  const comingOffsetM = Math.abs(navigator.rightOfCourseM + DRIFT_LEAD_S * state.vyMs);
+  return comingOffsetM > MOST_OFFSET_M || state.gearPosition < 1;
 }
 
 function changeLandingModes(modes: AutopilotModes, state: Sensors, navigator: Navigator): void {

@@ -14,9 +14,15 @@ const GUST_REJECTION = 0.35;
 const BIAS_GAIN_PER_S = 0.35;
 const SPEED_LAG_S = 0.7;
 const DEROTATION_RAD_S = 3 * RAD_PER_DEG;
+const NOSE_DOWN_PITCH_RAD = -2 * RAD_PER_DEG;
+const FORWARD_PRESSURE_RAD = 1 * RAD_PER_DEG;
 const MOST_PITCH_RAD = 15 * RAD_PER_DEG;
+const MOST_PITCH_ERROR_RAD = 4 * RAD_PER_DEG;
+const MOST_ALPHA_BIAS_RAD = 8 * RAD_PER_DEG;
 /** It never asks for more than this share of the maximum lift. */
 const STALL_MARGIN = 0.88;
+
+const limitBias = (biasRad: number) => clamp(biasRad, -MOST_ALPHA_BIAS_RAD, MOST_ALPHA_BIAS_RAD);
 
 /** Flies a vertical acceleration through pitch attitude, and keeps the aircraft in trim. */
 export class PitchChannel {
@@ -36,7 +42,7 @@ export class PitchChannel {
     this.pitchRad = state.pitchRad;
     this.smoothForceN = wingForceN(this.plant);
     const alphaRad = this.alphaForRad(state.normalG);
-    this.alphaBiasRad = state.onGround ? 0 : clamp(state.alphaRad - alphaRad, -0.1, 0.1);
+    this.alphaBiasRad = state.onGround ? 0 : limitBias(state.alphaRad - alphaRad);
     this.steadyElevatorRad = controls.trim * aircraft.travelDeg.trim * RAD_PER_DEG;
     this.elevatorBiasRad = this.steadyElevatorRad - this.elevatorForRad(this.alphaForRad(1));
   }
@@ -46,18 +52,16 @@ export class PitchChannel {
     this.smoothForceN += ((wingForceN(this.plant) - this.smoothForceN) * CYCLE_S) / SPEED_LAG_S;
     const ms2PerRad = (this.smoothForceN * derivatives.liftAlpha) / aircraft.massKg;
     const missRad = (upMs2 - state.climbAccelerationMs2) / ms2PerRad;
-    this.alphaBiasRad = clamp(this.alphaBiasRad + BIAS_GAIN_PER_S * missRad * CYCLE_S, -0.15, 0.15);
+    this.alphaBiasRad = limitBias(this.alphaBiasRad + BIAS_GAIN_PER_S * missRad * CYCLE_S);
 
     const bankCos = Math.max(Math.cos(state.rollRad), 0.5);
     const alphaRad = this.alphaForRad((1 + upMs2 / GRAVITY_MS2) / bankCos);
     const mostAlphaRad =
       (STALL_MARGIN * derivatives.liftMax - derivatives.liftZero) / derivatives.liftAlpha;
-    const wantedAlphaRad = Math.min(
-      alphaRad + this.alphaBiasRad + GUST_REJECTION * missRad,
-      mostAlphaRad,
-    );
+    const wantedAlphaRad = alphaRad + this.alphaBiasRad + GUST_REJECTION * missRad;
     const pathRad = state.climbMs / airspeedMs(state);
-    this.pitchRad = clamp(pathRad + wantedAlphaRad * bankCos, leastPitchRad, MOST_PITCH_RAD);
+    const wantedRad = clamp(pathRad + wantedAlphaRad * bankCos, leastPitchRad, MOST_PITCH_RAD);
+    this.pitchRad = Math.min(wantedRad, state.pitchRad + mostAlphaRad - state.alphaRad);
     this.holdPitch(this.pitchRad, alphaRad);
     this.followWithTrim();
   }
@@ -65,11 +69,9 @@ export class PitchChannel {
   /** On the ground: lowers the nose wheel gently, then holds it there. */
   lowerNose(): void {
     const { state } = this.plant;
-    this.pitchRad = Math.max(
-      Math.min(this.pitchRad, state.pitchRad) - DEROTATION_RAD_S * CYCLE_S,
-      -0.03,
-    );
-    if (state.noseWheelOnGround) this.moveServo(this.steadyElevatorRad - 0.02);
+    const loweredRad = Math.min(this.pitchRad, state.pitchRad) - DEROTATION_RAD_S * CYCLE_S;
+    this.pitchRad = Math.max(loweredRad, NOSE_DOWN_PITCH_RAD);
+    if (state.noseWheelOnGround) this.moveServo(this.steadyElevatorRad - FORWARD_PRESSURE_RAD);
     else this.holdPitch(this.pitchRad, this.pitchRad);
   }
 
@@ -90,14 +92,14 @@ export class PitchChannel {
     const ownDamping =
       (-perCoefficient * derivatives.pitchPitchRate * chordM) / (2 * airspeedMs(state));
     const turnRateRadS = state.yawRateRadS * Math.tan(clamp(state.rollRad, -1, 1));
-    const stiffnessRad =
-      (PITCH_STIFFNESS * clamp(pitchRad - state.pitchRad, -0.07, 0.07)) / authority;
+    const errorRad = clamp(pitchRad - state.pitchRad, -MOST_PITCH_ERROR_RAD, MOST_PITCH_ERROR_RAD);
+    const stiffnessRad = (PITCH_STIFFNESS * errorRad) / authority;
     const dampingRad =
       (Math.max(PITCH_DAMPING - ownDamping, 0) * (turnRateRadS - state.pitchRateRadS) +
         ownDamping * turnRateRadS) /
       authority;
-    if (Math.abs(this.elevator) < 1)
-      this.elevatorBiasRad += BIAS_GAIN_PER_S * stiffnessRad * CYCLE_S;
+    const isSaturated = Math.abs(this.elevator) === 1;
+    if (!isSaturated) this.elevatorBiasRad += BIAS_GAIN_PER_S * stiffnessRad * CYCLE_S;
     const balanceRad = this.elevatorForRad(alphaRad) + this.elevatorBiasRad;
     this.steadyElevatorRad += (balanceRad - this.steadyElevatorRad) * (CYCLE_S / TRIM_LAG_S);
     this.moveServo(balanceRad + stiffnessRad + dampingRad);

@@ -48,7 +48,6 @@ function drop(name) {
     );
     note('altFt', state.altM / M_PER_FT - row.alt_ft);
   }
-  console.log(name, errors);
   return errors;
 }
 

@@ -20,7 +20,7 @@ import { Wind, type WindReport } from './wind';
 const ROLES = ['scenario', 'script', 'udp'] as const;
 
 /** Something that takes part in every step. */
-export interface Participant {
+interface Participant {
   role: (typeof ROLES)[number];
   /** Before the step: read `flight.state`, write `flight.controls` and `flight.failures`. */
   control?(flight: Flight): void;
@@ -30,9 +30,9 @@ export interface Participant {
   observe?(flight: Flight): void;
 }
 
-export type FlightConditions = WindReport & Pick<SimConditions, 'wetRunway'>;
+type FlightConditions = WindReport & Pick<SimConditions, 'wetRunway'>;
 
-export interface FlightOptions {
+interface FlightOptions {
   aircraft?: Aircraft;
   /** Calm and dry unless given. A whole `SimConditions` will do. */
   conditions?: FlightConditions;

@@ -1,4 +1,4 @@
-import Prism from 'prismjs/components/prism-core';
+import Prism from 'prismjs';
 import 'prismjs/components/prism-lua';
 
 export interface Span {

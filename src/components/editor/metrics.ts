@@ -1,7 +1,7 @@
 import { PixelRatio, Platform, type TextStyle } from 'react-native';
 import { fonts } from '../ui/theme';
 
-const FONT_PT = 14;
+const FONT_PT = 13;
 const LINE_PT = 20;
 /** DM Mono's advance, as a share of its size. */
 const ADVANCE = 0.6;

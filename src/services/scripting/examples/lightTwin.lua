@@ -19,7 +19,7 @@ aircraft.define {
   approachKt = APPROACH_KT,
 }
 
-local FLARE_HEIGHT_M = 7
+local FLARE_HEIGHT_M = 8
 local ALIGN_HEIGHT_M = 15
 
 local mode = "APPROACH"
@@ -105,7 +105,7 @@ end
 function modes.FLARE(dt)
   heldThrottle = math.max(0, heldThrottle - 0.08 * dt)
   setThrottles(heldThrottle)
-  holdClimb(-0.45 - 0.25 * state.radioHeightM, dt)
+  holdClimb(-0.15 - 0.2 * state.radioHeightM, dt)
   followLocalizer(dt)
   if state.onGround then return "ROLLOUT" end
 end
@@ -115,7 +115,7 @@ function modes.ROLLOUT(dt)
   heldPitch = math.max(-1, math.min(heldPitch, state.pitchDeg + 1) - 2 * dt)
   if not state.noseWheelOnGround then holdPitch(heldPitch, dt) end
   holdBank(0)
-  local towardDeg = clamp(-0.4 * state.yM - state.vyMs, -5, 5)
+  local towardDeg = clamp(-0.9 * state.yM - 1.2 * state.vyMs, -8, 8)
   controls.rudder = 0.15 * (towardDeg - state.yawDeg) - 0.08 * state.yawRateDegS
   controls.brake = state.noseWheelOnGround and 0.4 or 0
 end

@@ -1,5 +1,6 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
+import { useState } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
+import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { colors, RADIUS, TOUCH_PT } from '../ui/theme';
@@ -19,29 +20,49 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A cockpit key. Unlike React Native's own buttons, it answers while a thumb holds the stick. */
+const LONGEST_PRESS_MS = 60_000;
+
+/**
+ * A tap that counts while other fingers are down. React Native's buttons share one responder, and
+ * Gesture Handler's take exclusive touch on iOS, so neither answers while a thumb holds the stick.
+ */
+function usePress(onPress: () => void) {
+  const [pressed, setPressed] = useState(false);
+  const gesture = useTapGesture({
+    disableReanimated: true,
+    cancelsJSResponder: false,
+    maxDuration: LONGEST_PRESS_MS,
+    onBegin: () => setPressed(true),
+    onActivate: () => onPress(),
+    onFinalize: () => setPressed(false),
+  });
+  // A keyboard or a screen reader clicks with no pointer, and so with no gesture.
+  const onClick: ViewProps['onClick'] = ({ nativeEvent }) => {
+    const { pointerType, detail } = nativeEvent as { pointerType?: string; detail?: number };
+    if (!pointerType && !detail) onPress();
+  };
+  return { pressed, gesture, onClick };
+}
+
 export function Key(props: Props) {
   const { label, text = label, icon, selected, primary, solid, lamp = colors.accent } = props;
+  const { pressed, gesture, onClick } = usePress(props.onPress);
   const tone = primary ? 'onAccent' : selected && !solid ? 'accent' : 'text';
+  const cap = primary ? styles.primary : solid ? styles.solid : selected && styles.latched;
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      aria-selected={selected}
-      onPress={() => props.onPress()}
-      style={[styles.target, props.style]}
-    >
-      {({ pressed }) => (
-        <View
-          style={[
-            styles.cap,
-            solid && styles.solid,
-            primary && styles.primary,
-            pressed && styles.pressed,
-          ]}
-        >
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        focusable
+        role="button"
+        aria-label={label}
+        aria-selected={selected}
+        onClick={onClick}
+        style={[styles.target, props.style]}
+      >
+        <View style={[styles.cap, cap, pressed && styles.pressed]}>
           {icon ? (
-            <Icon name={icon} tone={tone} size={20} />
+            <Icon name={icon} tone={tone} size={19} />
           ) : (
             <Text
               variant="label"
@@ -53,30 +74,40 @@ export function Key(props: Props) {
               {text}
             </Text>
           )}
-          {selected !== undefined && !primary && (
-            <View style={[styles.lamp, selected && { backgroundColor: lamp }]} />
+          {(selected || (solid && selected === false)) && (
+            <View
+              style={[
+                styles.lamp,
+                solid && styles.consoleLamp,
+                selected && { backgroundColor: lamp },
+              ]}
+            />
           )}
         </View>
-      )}
-    </Pressable>
+      </View>
+    </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { minWidth: TOUCH_PT, height: TOUCH_PT },
+  target: { minWidth: TOUCH_PT, height: TOUCH_PT, cursor: 'pointer' },
+  // Over the view the cap is smaller than what takes the tap, to leave the sky in sight.
   cap: {
     flex: 1,
     marginHorizontal: 1,
-    marginVertical: 5,
+    marginTop: 5,
+    marginBottom: 11,
     paddingHorizontal: 6,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS,
-    backgroundColor: 'rgba(23, 21, 19, 0.86)',
+    backgroundColor: 'rgba(23, 21, 19, 0.62)',
   },
+  latched: { backgroundColor: 'rgba(23, 21, 19, 0.88)' },
   solid: {
     marginHorizontal: 0,
-    marginVertical: 0,
+    marginTop: 0,
+    marginBottom: 0,
     paddingHorizontal: 0,
     backgroundColor: colors.raised,
   },
@@ -86,10 +117,11 @@ const styles = StyleSheet.create({
   engraved: { fontSize: 10, letterSpacing: 0.5, textTransform: 'uppercase' },
   lamp: {
     position: 'absolute',
-    bottom: 3,
+    bottom: 1,
     width: 20,
-    height: 2.5,
+    height: 2,
     borderRadius: 1,
     backgroundColor: colors.line,
   },
+  consoleLamp: { bottom: 6, height: 3 },
 });

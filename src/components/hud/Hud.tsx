@@ -21,7 +21,8 @@ import { BankScale, GlideslopeScale, LocalizerScale } from './scales';
 import { hudStyles, LINE_PT, Stroke, textAt } from './Stroke';
 import { Tape, TAPE_HALF_PT, TAPE_WIDTH_PT } from './Tape';
 
-const FLIGHT_PATH_VECTOR = `${circlePath(0, 0, 7)}M-7 0h-13M7 0h13M0-7v-7`;
+/** Its wings droop, to pass under the PAPI. */
+const FLIGHT_PATH_VECTOR = `${circlePath(0, 0, 7)}M-6 3.5l-6 4.5h-10M6 3.5l6 4.5h10`;
 const BORESIGHT = 'M-16 0h8l4 5l4-5l4 5l4-5h8';
 const EDGE_PT = 20;
 /** The bank and localizer scales have this much of the bottom of the view to themselves. */
@@ -55,7 +56,7 @@ function FlightPathVector({ view }: { view: ViewGeometry }) {
       xPt={(readings) => clamp(place(readings).xPt, -reachPt, reachPt)}
       yPt={(readings) => clamp(place(readings).yPt, highestPt, lowestPt)}
     >
-      <Stroke bold path={FLIGHT_PATH_VECTOR} reachPt={[20, 14]} />
+      <Stroke bold path={FLIGHT_PATH_VECTOR} reachPt={[22, 8]} />
     </Moving>
   );
 }

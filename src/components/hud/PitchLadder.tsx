@@ -11,7 +11,8 @@ const RUNG_DEG = 5;
 const RUNGS = 5;
 const ABOVE = 'M-62 5v-5h30M62 5v-5h-30';
 const BELOW = 'M-62-5v5h7m5 0h7m5 0h6M62-5v5h-7m-5 0h-7m-5 0h-6';
-const GLIDE_PATH = 'M-30 0h-6m-4 0h-6m-4 0h-6m-4 0h-6m-4 0h-6M30 0h6m4 0h6m4 0h6m4 0h6m4 0h6';
+/** The PAPI lies at this same angle, so the gap is wide. */
+const GLIDE_PATH = 'M-72 0h-6m-4 0h-6m-4 0h-6M72 0h6m4 0h6m4 0h6';
 
 interface Props {
   focalPt: number;
@@ -54,7 +55,7 @@ export function PitchLadder({ focalPt, halfWidthPt }: Props & { halfWidthPt: num
           <Stroke path={`M${-reachPt} 0H-22M22 0H${reachPt}`} reachPt={[reachPt, 1]} />
         </Moving>
         <Moving style={hudStyles.anchor} yPt={placeAt(focalPt, -GLIDE_PATH_DEG)}>
-          <Stroke path={GLIDE_PATH} reachPt={[76, 1]} />
+          <Stroke path={GLIDE_PATH} reachPt={[98, 1]} />
         </Moving>
         {steps(0, RUNGS - 1, 1).map((index) => (
           <Rung key={index} focalPt={focalPt} index={index} />

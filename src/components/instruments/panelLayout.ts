@@ -54,7 +54,7 @@ export function panelLayoutFor({ width, height }: WindowSize, insets: Insets): P
 
   const dialPt = Math.min(
     dialsFitting(usablePt - 2 * sidePt, twoDialRows ? 3 : DIALS_IN_ONE_ROW),
-    Math.round(height * (landscape ? 0.22 : 0.118)),
+    Math.round(height * (landscape ? 0.205 : 0.118)),
   );
   const dialsPt = (twoDialRows ? 2 : 1) * (dialPt + DIAL_GAP_PT) + DIAL_GAP_PT;
   const beside = tablet ? Math.max(dialsPt, consolePt) : dialsPt;

@@ -109,6 +109,7 @@ const styles = StyleSheet.create({
   tags: {
     flexDirection: 'row',
     alignItems: 'flex-start',
+    marginTop: -8,
     marginHorizontal: 1,
     pointerEvents: 'none',
   },

@@ -1,0 +1,42 @@
+import { expect, type Page } from '@playwright/test';
+
+export const key = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+export const pad = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
+export const hud = (page: Page) => page.getByRole('img', { name: 'Head-up display' });
+
+export const expectLit = (page: Page, name: string, lit = true) =>
+  expect(key(page, name)).toHaveAttribute('aria-selected', String(lit));
+
+/** The first number in an instrument's text. */
+export const reading = async (page: Page, id: string) =>
+  Number(/-?[\d.]+/.exec(await page.getByTestId(id).innerText())[0]);
+
+export async function centreOf(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** A device that cannot draw the view. Software rendering then holds no test back. */
+export const withoutView = (page: Page) =>
+  page.addInitScript(() => {
+    delete Navigator.prototype.gpu;
+    HTMLCanvasElement.prototype.getContext = () => null;
+  });
+
+/** The text of every record that has been written to the device. */
+export const savedText = (page: Page) =>
+  page.evaluate(async () => {
+    const result = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await result(indexedDB.open('flight-sim'));
+    const [store] = database.objectStoreNames;
+    const records = await result(database.transaction(store).objectStore(store).getAll());
+    database.close();
+    return records.join();
+  });
+
+/** Waits for frames, to show that something does not happen. */
+export const framesPass = (page: Page, count = 30) =>
+  page.evaluate(async (frames) => {
+    for (let i = 0; i < frames; i++) await new Promise(requestAnimationFrame);
+  }, count);

@@ -29,7 +29,7 @@ export function rootBetween(
   return b;
 }
 
-export interface RootSearch {
+interface RootSearch {
   guess: number;
   /** The first stride; later ones grow. */
   stride: number;

@@ -28,7 +28,7 @@ export interface Series {
   dashed?: boolean;
 }
 
-export interface AxisLayout {
+interface AxisLayout {
   /** From a point's value to its place in the drawing. */
   place(value: number): number;
   ticks: { at: number; text: string }[];

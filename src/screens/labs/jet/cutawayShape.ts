@@ -21,7 +21,7 @@ interface Segment {
   tip: number;
 }
 
-export interface CutawayShape {
+interface CutawayShape {
   /** The gas, from cold to hot. */
   bypass: string;
   compressed: string;

@@ -12,7 +12,7 @@ import { turbineOf } from './turbine';
 /** Full throttle at a flight condition. It throws a `DesignFault` where the engine cannot run. */
 export type Powerplant = (condition: FlightCondition) => EngineOutput;
 
-export interface Envelope {
+interface Envelope {
   altitudesM: number[];
   machs: number[];
 }

@@ -6,7 +6,7 @@ import type { Fan, FlightCondition, JetInput, Stages } from './jetDesign';
 import { checkCore, exhaust, type OperatingPoint } from './performance';
 
 /** A free turbine behind the core, which leaves the nozzle this pressure ratio at the design point. */
-export interface PowerTurbine {
+interface PowerTurbine {
   efficiency: number;
   nozzlePressureRatio: number;
 }

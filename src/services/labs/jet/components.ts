@@ -74,7 +74,7 @@ export function cool(main: Stream, airMass: number, airJKg: number): Stream {
 }
 
 /** The static state at one section of a nozzle. */
-export interface NozzleSection {
+interface NozzleSection {
   staticK: number;
   staticPa: number;
   speedMs: number;

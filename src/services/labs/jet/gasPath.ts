@@ -32,7 +32,7 @@ export function intake({ altM, mach }: FlightCondition, recovery: number): Intak
   return { ambient: airAt(temperatureK, pressurePa), speedMs, face };
 }
 
-export interface FanSection {
+interface FanSection {
   fanExit: Stream;
   bypass: Stream;
   compressorInlet: Stream;

@@ -2,12 +2,13 @@ import sharp from 'sharp';
 import type { GroundElevation } from '../../src/services/airport/runway';
 import { FILES, TREE_KINDS, type Manifest } from '../../src/services/airport/scenery/format';
 import { wrapRad } from '../../src/utils/math';
+import type { SceneryFiles } from './folder';
 import type { Solids } from './generate/chooseSolids';
 import type { Box } from './generate/plan';
 import { cellRandom } from './generate/noise';
 import { rectangle } from './geometry';
 import type { buildTerrain } from './terrain';
-import { colourGrid, maskGrid, type Grid, type TilePictures } from './tiles';
+import { colourGrid, maskGrid, type Grid, type TileLayout, type TilePictures } from './tiles';
 
 type File = [name: string, content: Buffer];
 
@@ -40,6 +41,16 @@ export const encodeTile = async ({ tile, colour, mask }: TilePictures): Promise<
       .toBuffer(),
   ],
 ];
+
+export async function decodeTile(files: SceneryFiles, tile: TileLayout): Promise<TilePictures> {
+  const pixels = async (name: string) =>
+    new Uint8ClampedArray(await sharp(files.get(name)).ensureAlpha().raw().toBuffer());
+  return {
+    tile,
+    colour: await pixels(FILES.colour(tile.name)),
+    mask: await pixels(FILES.mask(tile.name)),
+  };
+}
 
 const records = (rows: number[][]) => bytesOf(Int16Array.from(rows.flat(), Math.round));
 const decimetres = (...metres: number[]) => metres.map((each) => 10 * each);

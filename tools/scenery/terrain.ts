@@ -16,8 +16,8 @@ import { lerp, linspace, smoothstep } from '../../src/utils/math';
 import type { Point } from './geometry';
 import { CITY_TILE, distanceFromFinalM, distanceOutsideM, REGION_TILE, TILES } from './tiles';
 
-const CITY_POST_M = 30;
-const REGION_POST_M = 480;
+export const CITY_POST_M = 30;
+export const REGION_POST_M = 480;
 const MAX_VERTICES = 8000;
 /** Under the final. It doubles at `TOLERANCE_DOUBLES_M` to the side, and keeps growing. */
 const TOLERANCE_M = 0.5;

@@ -3,7 +3,7 @@ import { encodeSolids, encodeTerrain, encodeTile } from '../encode';
 import { generatedElevationM } from '../montreal/relief';
 import { buildTerrain } from '../terrain';
 import { REGION_TILE, TILES } from '../tiles';
-import type { SceneryFiles } from '../writeFolder';
+import type { SceneryFiles } from '../folder';
 import { chooseSolids } from './chooseSolids';
 import { drawDetailPictures } from './detailPictures';
 import { paintTile } from './paintTile';

@@ -1,0 +1,134 @@
+import type { GeoTIFFImage } from 'geotiff';
+import { clamp, lerp } from '../../../src/utils/math';
+import { pixelSizeM, type Grid } from '../tiles';
+import { naming } from './locations';
+import type { Raster } from './openRaster';
+
+/** Projections bend so slowly that only every so many pixels are projected. */
+const LATTICE_PX = 32;
+const MAX_WINDOW_PIXELS = 200e6;
+const PHOTOMETRIC_YCBCR = 6;
+
+/** What a source is read as. `isGap` finds missing data that the file does not declare. */
+export interface Reading {
+  bands: number;
+  isGap(samples: ArrayLike<number>, at: number): boolean;
+  /** From a raster's sample to the mosaic's value. */
+  convert(raster: Raster): (sample: number, band: number) => number;
+}
+
+/** The source's pixel coordinates under every `LATTICE_PX`th pixel centre of a grid. */
+function projectLattice(raster: Raster, level: GeoTIFFImage, grid: Grid) {
+  const [lengthM, widthM] = pixelSizeM(grid);
+  const [full] = raster.levels;
+  const columns = Math.ceil(grid.columns / LATTICE_PX) + 1;
+  const rows = Math.ceil(grid.rows / LATTICE_PX) + 1;
+  const pixels = Array.from({ length: columns * rows }, (_, i) =>
+    raster.toPixel([
+      grid.bounds.minXM + lengthM * (LATTICE_PX * (i % columns) + 0.5),
+      grid.bounds.minYM + widthM * (LATTICE_PX * Math.floor(i / columns) + 0.5),
+    ]),
+  );
+  const xs = pixels.map(([x]) => (x * level.getWidth()) / full.getWidth());
+  const ys = pixels.map(([, y]) => (y * level.getHeight()) / full.getHeight());
+  const at = (values: number[], column: number, row: number) => {
+    const node = Math.floor(row / LATTICE_PX) * columns + Math.floor(column / LATTICE_PX);
+    const across = (column % LATTICE_PX) / LATTICE_PX;
+    const upper = lerp(values[node], values[node + 1], across);
+    const lower = lerp(values[node + columns], values[node + columns + 1], across);
+    return lerp(upper, lower, (row % LATTICE_PX) / LATTICE_PX);
+  };
+  return { xs, ys, at };
+}
+
+/** The coarsest overview that is still as fine as the grid. */
+function levelFor({ levels, pixelM }: Raster, grid: Grid): GeoTIFFImage {
+  const neededWidth = (levels[0].getWidth() * pixelM) / Math.min(...pixelSizeM(grid));
+  return levels.findLast((level) => level.getWidth() >= neededWidth) ?? levels[0];
+}
+
+async function readWindow(
+  level: GeoTIFFImage,
+  window: number[],
+  bands: number,
+): Promise<ArrayLike<number>> {
+  if (level.getSamplesPerPixel() < bands)
+    throw new Error('imagery needs red, green and blue bands');
+  if ((window[2] - window[0]) * (window[3] - window[1]) > MAX_WINDOW_PIXELS) {
+    throw new Error(
+      `over ${MAX_WINDOW_PIXELS / 1e6} million of its pixels fall in one tile: add overviews to it`,
+    );
+  }
+  return level.fileDirectory.getValue('PhotometricInterpretation') === PHOTOMETRIC_YCBCR
+    ? level.readRGB({ window, interleave: true })
+    : level.readRasters({ window, interleave: true, samples: [0, 1, 2].slice(0, bands) });
+}
+
+const span = (values: number[], size: number) => [
+  clamp(Math.floor(Math.min(...values)) - 1, 0, size),
+  clamp(Math.ceil(Math.max(...values)) + 1, 0, size),
+];
+
+/** Fills those pixels of `values` that are still NaN, bilinearly from the samples that have data. */
+async function fillFrom(raster: Raster, grid: Grid, reading: Reading, values: Float32Array) {
+  const { bands } = reading;
+  const level = levelFor(raster, grid);
+  const lattice = projectLattice(raster, level, grid);
+  const [left, right] = span(lattice.xs, level.getWidth());
+  const [top, bottom] = span(lattice.ys, level.getHeight());
+  const [width, height] = [right - left, bottom - top];
+  if (!(width > 0 && height > 0)) return;
+
+  const samples = await readWindow(level, [left, top, right, bottom], bands);
+  const hasData = Uint8Array.from({ length: width * height }, (_, i) => {
+    const declaredGap =
+      samples[bands * i] === raster.noData && samples[bands * i + bands - 1] === raster.noData;
+    return Number(!declaredGap && !reading.isGap(samples, bands * i));
+  });
+  const convert = reading.convert(raster);
+  const sums = new Float64Array(bands);
+  for (let pixel = 0; pixel < grid.columns * grid.rows; pixel++) {
+    if (!Number.isNaN(values[bands * pixel])) continue;
+    const column = pixel % grid.columns;
+    const row = Math.floor(pixel / grid.columns);
+    const x = lattice.at(lattice.xs, column, row) - left;
+    const y = lattice.at(lattice.ys, column, row) - top;
+    if (
+      x < 0 ||
+      y < 0 ||
+      x >= width ||
+      y >= height ||
+      !hasData[Math.floor(y) * width + Math.floor(x)]
+    )
+      continue;
+
+    let weights = 0;
+    for (let corner = 0; corner < 4; corner++) {
+      const cornerX = clamp(Math.floor(x - 0.5) + (corner & 1), 0, width - 1);
+      const cornerY = clamp(Math.floor(y - 0.5) + (corner >> 1), 0, height - 1);
+      const at = cornerY * width + cornerX;
+      if (!hasData[at]) continue;
+      const weight = (1 - Math.abs(x - 0.5 - cornerX)) * (1 - Math.abs(y - 0.5 - cornerY));
+      weights += weight;
+      for (let band = 0; band < bands; band++) sums[band] += weight * samples[bands * at + band];
+    }
+    for (let band = 0; band < bands; band++) {
+      values[bands * pixel + band] = convert(sums[band] / weights, band);
+      sums[band] = 0;
+    }
+  }
+}
+
+/** Reprojects rasters onto a grid. The finest with data wins, then the first; the rest is NaN. */
+export async function mosaic(
+  rasters: Raster[],
+  grid: Grid,
+  reading: Reading,
+): Promise<Float32Array> {
+  const values = new Float32Array(reading.bands * grid.columns * grid.rows).fill(NaN);
+  const coarseness = ({ pixelM }: Raster) => Math.round(Math.log2(pixelM));
+  for (const raster of rasters.toSorted((a, b) => coarseness(a) - coarseness(b))) {
+    await naming(raster.location, () => fillFrom(raster, grid, reading, values));
+  }
+  return values;
+}

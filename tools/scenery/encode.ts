@@ -53,6 +53,9 @@ export async function decodeTile(files: SceneryFiles, tile: TileLayout): Promise
 }
 
 const records = (rows: number[][]) => bytesOf(Int16Array.from(rows.flat(), Math.round));
+/** Sheds and their yards are floodlit, and homes and offices mostly are not. */
+const wallLux = ({ glazing }: Box, index: number) =>
+  (glazing > 0.3 ? 2.4 : 7) * cellRandom(index, 0) ** 2;
 const decimetres = (...metres: number[]) => metres.map((each) => 10 * each);
 
 /** docs/scenery.md lays the records out. */
@@ -66,8 +69,8 @@ export function encodeSolids({ boxes, trees, lamps }: Solids, groundM: GroundEle
     return [
       ...[...box.at, 10 * baseAltM, 1000 * wrapRad(box.yawRad)],
       ...[...decimetres(box.lengthM, box.widthM, topAltM - baseAltM), 100 * box.glazing],
-      ...[...box.wall, 1 + 7 * cellRandom(index, 0) ** 3],
-      ...[...box.roof, index % 1000],
+      ...[...box.wall, wallLux(box, index)],
+      ...[...box.roof, 10 * (box.roofRiseM ?? 0)],
     ];
   };
   // Trees are blended, so they are drawn from the far end of the view.

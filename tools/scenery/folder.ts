@@ -46,9 +46,7 @@ export function writeFolder(dir: string, files: SceneryFiles): number {
   if (bytes > MAX_BYTES) throw new Error(`The scenery is larger than ${MAX_BYTES / 1e6} MB`);
   const [next, previous] = besideOf(dir);
   const remove = (path: string) => rmSync(path, { recursive: true, force: true });
-  // While it has a listener, a signal waits until this synchronous work is done.
-  const wait = () => {};
-  process.on('SIGINT', wait).on('SIGTERM', wait);
+
   try {
     remove(next);
     mkdirSync(next, { recursive: true });
@@ -60,6 +58,5 @@ export function writeFolder(dir: string, files: SceneryFiles): number {
     return bytes;
   } finally {
     remove(next);
-    process.off('SIGINT', wait).off('SIGTERM', wait);
   }
 }

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { Command, Option } from 'commander';
 import { messageOf } from '../../src/utils/errors';
 import { bakeScenery } from './bake/bakeScenery';
@@ -13,12 +14,22 @@ interface Options extends SourceOptions {
 
 const report = (step: string) => console.log(step);
 
+function interrupt(): void {
+  console.error('Interrupted. The scenery is as it was.');
+  process.exit(130);
+}
+
 async function run({ generated, out, ...sources }: Options): Promise<void> {
   checkReplaceable(out);
+  process.on('SIGINT', interrupt).on('SIGTERM', interrupt);
   const files = generated
     ? await generateScenery(report)
     : await bakeScenery(await findSources(withDefaults(sources)), report);
-  report(`Wrote ${(writeFolder(out, files) / 1e6).toFixed(1)} MB to ${out}`);
+  // A signal is heard only between steps: one already sent counts now, and none can split the write.
+  await setImmediate();
+  const bytes = writeFolder(out, files);
+  process.off('SIGINT', interrupt).off('SIGTERM', interrupt);
+  report(`Wrote ${(bytes / 1e6).toFixed(1)} MB to ${out}`);
 }
 
 new Command('npm run scenery --')

@@ -30,10 +30,11 @@ async function bakeRasters(dem: Raster[], imagery: Raster[], credits: string[], 
   const files = await generatedFiles(report);
   const generated = await readScenery(async (name) => new Uint8Array(files.get(name) ?? []).buffer);
 
+  const finestPixelM = Math.min(...imagery.map(({ pixelM }) => pixelM));
   const pictures = await Promise.all(TILES.map((tile) => decodeTile(files, tile)));
   for (const [index, each] of imagery.length > 0 ? pictures.entries() : []) {
     report(`Baking the ${each.tile.name} tile (${index + 1} of ${TILES.length})`);
-    await bakeTile(each, (grid) => mosaic(imagery, grid, reflectance));
+    await bakeTile(each, (grid) => mosaic(imagery, grid, reflectance), finestPixelM);
     for (const file of await encodeTile(each)) files.set(...file);
   }
 

@@ -37,11 +37,15 @@ function shareOfImagery(albedo: Float32Array, grid: Grid): Float32Array {
 
 /** Water is dark, and bluer than woods. A place that the generated scenery calls water needs less proof. */
 function waterShare(red: number, green: number, blue: number, expected: number): number {
-  const darkEnough = MEDIAN_ALBEDO * lerp(0.42, 0.72, expected);
+  const darkEnough = MEDIAN_ALBEDO * lerp(0.46, 0.76, expected);
   const dark = smoothstep(1.1 * darkEnough, 0.9 * darkEnough, luminance([red, green, blue]));
   // The Ottawa's water is as brown as bare soil.
   const blueEnough = lerp(0.55, 0.25, expected);
-  return dark * smoothstep(0.6, 0.72, blue / green) * smoothstep(blueEnough, blueEnough + 0.1, blue / red);
+  return (
+    dark *
+    smoothstep(0.6, 0.72, blue / green) *
+    smoothstep(blueEnough, blueEnough + 0.1, blue / red)
+  );
 }
 
 /** Roofs and roads are grey, where plants and soil have little blue. */
@@ -73,25 +77,34 @@ async function bakeMask({ tile, mask }: TilePictures, readAlbedo: ReadAlbedo): P
 async function bakeColour(
   { tile, colour, mask }: TilePictures,
   readAlbedo: ReadAlbedo,
+  pixelM: number,
 ): Promise<void> {
   const grid = colourGrid(tile);
   const coverGrid = maskGrid(tile);
   const albedo = await readAlbedo(grid);
+  // What is too small for the imagery to show is kept from the generated picture.
+  const lightness = new Float32Array(colour.length / 4).map((_, pixel) => colour[4 * pixel + 1]);
+  const broadLightness = blur(lightness, grid, pixelM / 2);
   shareOfImagery(albedo, grid).forEach((share, pixel) => {
     if (share === 0) return;
     // The scene adds the sky's reflection, which the satellite saw too.
     const coverRow = Math.floor((Math.floor(pixel / grid.columns) * coverGrid.rows) / grid.rows);
-const coverColumn = Math.floor(((pixel % grid.columns) * coverGrid.columns) / grid.columns);
-const water = mask[4 * (coverRow * coverGrid.columns + coverColumn)] / 255;
+    const coverColumn = Math.floor(((pixel % grid.columns) * coverGrid.columns) / grid.columns);
+    const water = mask[4 * (coverRow * coverGrid.columns + coverColumn)] / 255;
     for (let band = 0; band < 3; band++) {
-      const seen = lerp(srgbByte(albedo[3 * pixel + band]), WATER[band], water);
-      colour[4 * pixel + band] = lerp(colour[4 * pixel + band], seen, share);
+      const land = srgbByte(albedo[3 * pixel + band]) + lightness[pixel] - broadLightness[pixel];
+      const at = 4 * pixel + band;
+      colour[at] = (1 - share) * colour[at] + share * ((1 - water) * land + water * WATER[band]);
     }
   });
 }
 
-/** Lays imagery over a generated tile, in place. */
-export async function bakeTile(pictures: TilePictures, readAlbedo: ReadAlbedo): Promise<void> {
+/** Lays imagery with pixels of `pixelM` over a generated tile, in place. */
+export async function bakeTile(
+  pictures: TilePictures,
+  readAlbedo: ReadAlbedo,
+  pixelM: number,
+): Promise<void> {
   await bakeMask(pictures, readAlbedo);
-  await bakeColour(pictures, readAlbedo);
+  await bakeColour(pictures, readAlbedo, pixelM);
 }

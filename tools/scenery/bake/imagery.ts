@@ -5,7 +5,7 @@ import type { Raster } from './openRaster';
 
 /** Sources come in many units, so each is stretched to these reflectances of a town in summer. */
 const DARKEST_ALBEDO = 0.015;
-export const MEDIAN_ALBEDO = 0.1;
+export const MEDIAN_ALBEDO = 0.085;
 const DARKEST_SHARE = 0.005;
 const SURVEY_GRID: Grid = { bounds: CITY_TILE.bounds, columns: 480, rows: 300 };
 

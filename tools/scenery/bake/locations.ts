@@ -1,7 +1,9 @@
 import { basename } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import { messageOf } from '../../../src/utils/errors';
 
 const TIMEOUT_MS = 120_000;
+const RETRY_AFTER_MS = 500;
 
 /** What a path or a URL may end in, such as `#scale=31.6&offset=-50`. */
 export const SCALING = /#((?:scale|offset)=.*)/;
@@ -26,7 +28,9 @@ export async function naming<T>(location: string, step: () => Promise<T>): Promi
 }
 
 export async function fetchOk(url: string, request: RequestInit): Promise<Response> {
-  const response = await fetch(url, { ...request, signal: AbortSignal.timeout(TIMEOUT_MS) });
+  const attempt = () => fetch(url, { ...request, signal: AbortSignal.timeout(TIMEOUT_MS) });
+  // A server may have closed the last connection while a tile was being worked on.
+  const response = await attempt().catch(() => setTimeout(RETRY_AFTER_MS).then(attempt));
   if (!response.ok) throw new Error(`HTTP ${response.status} ${response.statusText}`);
   return response;
 }

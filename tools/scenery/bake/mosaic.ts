@@ -1,5 +1,5 @@
 import type { GeoTIFFImage } from 'geotiff';
-import { clamp, lerp } from '../../../src/utils/math';
+import { clamp } from '../../../src/utils/math';
 import { pixelSizeM, type Grid } from '../tiles';
 import { naming } from './locations';
 import type { Raster } from './openRaster';
@@ -34,9 +34,11 @@ function projectLattice(raster: Raster, level: GeoTIFFImage, grid: Grid) {
   const at = (values: number[], column: number, row: number) => {
     const node = Math.floor(row / LATTICE_PX) * columns + Math.floor(column / LATTICE_PX);
     const across = (column % LATTICE_PX) / LATTICE_PX;
-    const upper = lerp(values[node], values[node + 1], across);
-    const lower = lerp(values[node + columns], values[node + columns + 1], across);
-    return lerp(upper, lower, (row % LATTICE_PX) / LATTICE_PX);
+    const down = (row % LATTICE_PX) / LATTICE_PX;
+    // Each cell of the lattice is a parallelogram, very nearly.
+    return (
+      values[node] * (1 - across - down) + values[node + 1] * across + values[node + columns] * down
+    );
   };
   return { xs, ys, at };
 }
@@ -104,10 +106,10 @@ async function fillFrom(raster: Raster, grid: Grid, reading: Reading, values: Fl
 
     let weights = 0;
     for (let corner = 0; corner < 4; corner++) {
-      const cornerX = clamp(Math.floor(x - 0.5) + (corner & 1), 0, width - 1);
-      const cornerY = clamp(Math.floor(y - 0.5) + (corner >> 1), 0, height - 1);
+      const cornerX = Math.floor(x - 0.5) + (corner & 1);
+      const cornerY = Math.floor(y - 0.5) + (corner >> 1);
       const at = cornerY * width + cornerX;
-      if (!hasData[at]) continue;
+      if (cornerX < 0 || cornerX >= width || !hasData[at]) continue;
       const weight = (1 - Math.abs(x - 0.5 - cornerX)) * (1 - Math.abs(y - 0.5 - cornerY));
       weights += weight;
       for (let band = 0; band < bands; band++) sums[band] += weight * samples[bands * at + band];

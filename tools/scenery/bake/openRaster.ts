@@ -1,5 +1,5 @@
 import { stat } from 'node:fs/promises';
-import { BaseClient, fromCustomClient, fromFile, type GeoTIFF, type GeoTIFFImage } from 'geotiff';
+import { BaseClient, fromCustomClient, fromFile, type GeoTIFFImage } from 'geotiff';
 import { distanceM, type Point } from '../geometry';
 import { fetchOk, isUrl, naming, SCALING } from './locations';
 import { projectionOf } from './projections';
@@ -34,10 +34,32 @@ class RangeClient extends BaseClient {
   }
 }
 
-async function openTiff(location: string): Promise<GeoTIFF> {
-  if (isUrl(location)) return fromCustomClient(new RangeClient(location));
-  if (!(await stat(location).catch(() => undefined))?.isFile()) throw new Error('no such file');
-  return fromFile(location);
+/** geotiff would read zeros past the end of a file. */
+async function checkWhole(
+  { isTiled, fileDirectory }: GeoTIFFImage,
+  fileBytes: number,
+): Promise<void> {
+  const starts = (await fileDirectory.loadValue(isTiled ? 'TileOffsets' : 'StripOffsets')) ?? [];
+  const lengths =
+    (await fileDirectory.loadValue(isTiled ? 'TileByteCounts' : 'StripByteCounts')) ?? [];
+  if (Array.from(starts).some((start, i) => start + lengths[i] > fileBytes))
+    throw new Error('it is cut short');
+}
+
+async function openImages(location: string) {
+  const file = isUrl(location) ? undefined : await stat(location).catch(() => undefined);
+  if (!isUrl(location) && !file?.isFile()) throw new Error('no such file');
+  const tiff = await (
+    file ? fromFile(location) : fromCustomClient(new RangeClient(location))
+  ).catch((error: unknown) => {
+    throw error instanceof Error && /byte order|magic number/.test(error.message)
+      ? new Error('it is not a TIFF')
+      : error;
+  });
+  const length = await tiff.getImageCount();
+  const images = await Promise.all(Array.from({ length }, (_, i) => tiff.getImage(i)));
+  if (file) await Promise.all(images.map((image) => checkWhole(image, file.size)));
+  return { tiff, images };
 }
 
 function pixelMapOf(image: GeoTIFFImage): Raster['toPixel'] {
@@ -60,9 +82,7 @@ function pixelMapOf(image: GeoTIFFImage): Raster['toPixel'] {
 export function openRaster(source: string): Promise<Raster> {
   const [location, suffix] = source.split(SCALING);
   return naming(location, async () => {
-    const tiff = await openTiff(location);
-    const count = await tiff.getImageCount();
-    const images = await Promise.all(Array.from({ length: count }, (_, i) => tiff.getImage(i)));
+    const { tiff, images } = await openImages(location);
     const [full] = images;
     const toPixel = pixelMapOf(full);
 

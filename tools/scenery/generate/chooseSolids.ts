@@ -1,12 +1,12 @@
-import { contains } from '../../../src/services/airport/scenery/format';
+import { contains, LEVEL_AIRFIELD } from '../../../src/services/airport/scenery/format';
 import type { Point } from '../geometry';
-import { CITY_TILE, distanceFromFinalM } from '../tiles';
+import { CITY_TILE, distanceFromFinalM, distanceOutsideM } from '../tiles';
 import type { Box, Lamp, Plan, Tree } from './plan';
 
 // A box costs six triangles, a tree or a lamp two.
-const MAX_BOXES = 12_500;
+const MAX_BOXES = 12_000;
 const MAX_TREES = 19_000;
-const MAX_LAMPS = 34_000;
+const MAX_LAMPS = 32_000;
 
 export interface Solids {
   boxes: Box[];
@@ -17,6 +17,10 @@ export interface Solids {
 /** How near a place comes before it leaves the windscreen, at its side or under the glareshield. */
 const nearestViewM = ([xM, yM]: Point) =>
   Math.hypot(2 * distanceFromFinalM(xM, yM), 0.24 * Math.min(xM, 0), 150);
+
+/** From the runway, the first trees around the field are the whole skyline. */
+const skylineWeight = (at: Point) =>
+  at[0] > 1500 && distanceOutsideM(LEVEL_AIRFIELD, ...at) < 600 ? 2.5 : 1;
 
 function mostProminent<T>(things: T[], count: number, prominence: (thing: T) => number): T[] {
   return things
@@ -50,7 +54,7 @@ export function chooseSolids({ dice, structures, landmarks, trees, lamps }: Plan
     trees: mostProminent(
       trees.filter(inCity),
       MAX_TREES,
-      ({ at, heightM }) => (heightM * dice.range(0.2, 1)) / nearestViewM(at),
+      ({ at, heightM }) => (skylineWeight(at) * heightM * dice.range(0.2, 1)) / nearestViewM(at),
     ),
     lamps: mostProminent(
       lamps.filter(inCity),

@@ -8,6 +8,7 @@ import {
   stationsAlong,
   type Point,
 } from '../geometry';
+import { DOWNTOWN } from '../montreal/districts';
 import {
   BRICK,
   CLADDING,
@@ -33,7 +34,8 @@ const SUBURB = {
   frontageShare: 0.7,
   depthM: 10,
   setbackM: 7,
-  heightsM: [4.5, 8],
+  heightsM: [5, 8],
+  roofRiseM: 2.2,
   roofs: SHINGLES,
   treeSpacingM: 23,
 };
@@ -44,6 +46,7 @@ const TERRACES = {
   depthM: 14,
   setbackM: 4,
   heightsM: [7, 11],
+  roofRiseM: 0,
   roofs: FLAT_ROOFS,
   treeSpacingM: 30,
 };
@@ -64,6 +67,7 @@ const houses =
         widthM: style.depthM * Math.sqrt(coarseness) * dice.range(0.85, 1.25),
         heightM: dice.range(style.heightsM[0], style.heightsM[1]),
         wall: dice.pick(BRICK),
+        roofRiseM: style.roofRiseM,
         roof: dice.pick(style.roofs),
         glazing: 0.5,
       });
@@ -98,9 +102,10 @@ export function buildApartments(site: Site, { outline, yawRad }: Block): void {
 export function buildDowntown(site: Site, { outline, yawRad }: Block): void {
   const { dice } = site;
   site.paint(outline, dice.pick(YARDS));
-  for (const lot of subdivide(dice, inset(outline, 2), yawRad, [55, 60])) {
+  for (const lot of subdivide(dice, inset(outline, 2), yawRad, [50, 45])) {
     const footprint = footprintIn(lot, yawRad, 5);
-    const heightM = 18 + 140 * dice.next() ** 4;
+    const centrality = Math.exp(-((distanceM(lot[0], DOWNTOWN) / 800) ** 2));
+    const heightM = 15 + (25 + 120 * centrality) * dice.next() ** 3;
     if (footprint)
       site.build({
         ...footprint,

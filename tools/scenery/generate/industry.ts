@@ -8,11 +8,13 @@ import {
   COOL_LED,
   FLAT_ROOFS,
   LAWNS,
+  LEAF_LITTER,
   ROUGH_GRASS,
   SODIUM,
   WARM_LED,
   YARDS,
 } from './palette';
+import { patchiness } from './noise';
 import { subdivide } from './parcels';
 import type { Box } from './plan';
 import { footprintIn, type Site } from './site';
@@ -52,13 +54,23 @@ function parkAround(site: Site, shed: Box, yard: Point[]): void {
   row(others, 'car', 2.9, 14);
 }
 
+/** Patched and oil-stained asphalt around a shed. */
+function weather(site: Site, shed: Box): void {
+  const apron = closed(rectangle(shed, shed.lengthM + 14, shed.widthM + 14));
+  for (const { at } of stationsAlong(apron, 40)) site.stain(at, 9, site.dice.pick(YARDS));
+}
+
 function buildLot(site: Site, lot: Point[], { yawRad, coarseness }: Block): void {
   const { dice } = site;
   const yard = inset(lot, dice.range(2, 6));
   const footprint = footprintIn(lot, yawRad + dice.pick([0, Math.PI]), dice.range(15, 25));
   if (!footprint || dice.chance(0.06)) {
     site.paint(lot, dice.pick(ROUGH_GRASS));
-    for (const at of site.scatter(lot, 20 * coarseness)) site.plant(at, dice.range(5, 13));
+    for (const at of site.scatter(lot, 22 * coarseness))
+      site.stain(at, 14 * coarseness, dice.pick(LEAF_LITTER));
+    for (const at of site.scatter(lot, 10 * coarseness)) {
+      if (patchiness(...at, 70) > 0.55) site.plant(at, dice.range(5, 15));
+    }
     return;
   }
   const isOffice = footprint.lengthM < 70 && dice.chance(0.2);
@@ -77,6 +89,7 @@ function buildLot(site: Site, lot: Point[], { yawRad, coarseness }: Block): void
     return;
   }
   site.paint(yard, dice.pick(YARDS));
+  if (coarseness === 1) weather(site, shed);
   site.build(shed, ...(coarseness === 1 ? rooftopUnits(site, shed) : []));
   if (coarseness === 1) parkAround(site, shed, yard);
   const colour = dice.pick([SODIUM, SODIUM, COOL_LED, COOL_LED, WARM_LED]);
@@ -100,8 +113,8 @@ export function buildIndustry(site: Site, block: Block): void {
   ]);
   for (const lot of subdivide(dice, inset(block.outline, 4), block.yawRad, lotSize))
     buildLot(site, lot, block);
-  for (const { at } of stationsAlong(closed(block.outline), 22 * block.coarseness)) {
-    if (dice.chance(0.55)) site.plant(at, dice.range(6, 13));
+  for (const { at } of stationsAlong(closed(block.outline), 16 * block.coarseness)) {
+    if (dice.chance(0.55)) site.plant(at, dice.range(7, 16));
   }
 }
 

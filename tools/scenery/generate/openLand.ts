@@ -1,7 +1,16 @@
 import { centreOf, closed, rectangle, stationsAlong } from '../geometry';
 import type { Block } from './housing';
 import { patchiness } from './noise';
-import { COOL_LED, FIELDS, LAWNS, LEAF_LITTER, NEEDLES, ROUGH_GRASS } from './palette';
+import {
+  BARE_TWIGS,
+  COOL_LED,
+  FIELDS,
+  LATE_LEAVES,
+  LAWNS,
+  LEAF_LITTER,
+  NEEDLES,
+  ROUGH_GRASS,
+} from './palette';
 import { subdivide } from './parcels';
 import type { Site } from './site';
 
@@ -11,11 +20,12 @@ const MAX_TREE_COARSENESS = 3;
 export function growWoods(site: Site, { outline, coarseness }: Block): void {
   const { dice } = site;
   site.paint(outline, dice.pick(LEAF_LITTER), 'open');
-  for (const at of site.scatter(outline, 90 * coarseness)) {
-    site.stain(at, 55 * coarseness, dice.pick(dice.chance(0.4) ? NEEDLES : LEAF_LITTER));
+  const standM = 6 * coarseness ** 2 + 12;
+  for (const at of site.scatter(outline, standM)) {
+    site.stain(at, 0.6 * standM, dice.pick(dice.pick([NEEDLES, BARE_TWIGS, LATE_LEAVES])));
   }
   if (coarseness > MAX_TREE_COARSENESS) return;
-  for (const at of site.scatter(outline, 13 * coarseness ** 1.5))
+  for (const at of site.scatter(outline, 17 * coarseness ** 1.5))
     site.plant(at, dice.range(13, 23));
 }
 

@@ -18,6 +18,8 @@ export interface Box extends Pose {
   heightM: number;
   /** Of its underside, above the ground. */
   raisedM?: number;
+  /** From the eaves to the top. */
+  roofRiseM?: number;
   wall: Rgb;
   roof: Rgb;
   /** From 0 for blank walls to 1 for an office tower. */

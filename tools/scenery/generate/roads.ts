@@ -26,7 +26,7 @@ const inApproachLane = ([xM, yM]: Point) => xM > -1100 && xM < 0 && Math.abs(yM)
 const bothWays = (road: Point[]) => [road, [...road].reverse()];
 
 export function layVerges(site: Site): void {
-  for (const highway of HIGHWAYS) site.paint(ribbon(highway, 84), ROUGH_GRASS[1], 'open');
+  for (const highway of HIGHWAYS) site.paint(ribbon(highway, 78), ROUGH_GRASS[3], 'open');
   for (const railway of RAILWAYS) site.paint(ribbon(railway, 34), ROUGH_GRASS[4], 'open');
 }
 

@@ -4,6 +4,7 @@ import {
   CONCRETE,
   COOL_LED,
   CURTAIN_WALL,
+  FIELDS,
   FLAT_ROOFS,
   LAWNS,
   ROUGH_GRASS,
@@ -148,6 +149,8 @@ export function buildAirport(plan: Plan): void {
   const { dice } = plan;
   for (const area of [FIELD, ...CLEARWAYS]) site.paint(area, AIRFIELD_GRASS, 'open');
   for (const area of [FIELD, ...CLEARWAYS]) {
+    for (const at of site.scatter(area, 170))
+      site.stain(at, 90, dice.pick(dice.pick([ROUGH_GRASS, FIELDS, LAWNS])));
     for (const at of site.scatter(area, 30)) {
       site.stain(at, 6 + 60 * dice.next() ** 4, dice.pick(dice.chance(0.5) ? ROUGH_GRASS : LAWNS));
     }

@@ -5,6 +5,8 @@ import { uplandShare } from './relief';
 export type LandUse =
   'downtown' | 'terraces' | 'suburb' | 'industry' | 'railYard' | 'park' | 'woods' | 'farm';
 
+export const DOWNTOWN = place(45.5, -73.57);
+
 const grid = (latDeg: number, lonDeg: number, bearingDeg: number) => ({
   at: place(latDeg, lonDeg),
   yawRad: yawOfBearing(bearingDeg),
@@ -49,6 +51,7 @@ const zone = (use: LandUse, radiusM: number, line: Point[]) => ({ use, radiusM, 
 const ZONES = [
   zone('woods', 420, points('350,760 1300,760')), // The Technoparc marshes
   zone('park', 380, points('1700,620 2700,620')), // Dorval's golf course
+  zone('woods', 170, points('3000,480 4100,450 4150,-400 3900,-1300')), // The belt around the far end
   zone('woods', 650, places('45.503,-73.765 45.513,-73.745')), // Bois-de-Liesse and Saraguay
   zone('woods', 1700, places('45.435,-73.945 45.46,-73.92')), // The island's west end
   zone('woods', 3000, places('45.385,-73.68 45.375,-73.65')), // Kahnawake
@@ -67,8 +70,11 @@ const ZONES = [
   zone('industry', 1600, places('45.62,-73.565 45.635,-73.525')),
   zone('industry', 600, places('45.44,-73.655 45.462,-73.605')),
   zone('industry', 1100, places('45.57,-73.76 45.595,-73.725')),
+  zone('industry', 500, places('45.48,-73.548 45.52,-73.548 45.55,-73.532 45.6,-73.515')), // The port
+  zone('terraces', 1800, places('45.46,-73.57 45.52,-73.56 45.56,-73.54')),
   zone('terraces', 3900, places('45.46,-73.61 45.52,-73.605 45.575,-73.595')),
   zone('terraces', 1600, places('45.515,-73.675 45.55,-73.66 45.6,-73.63')),
+  zone('suburb', 2500, places('45.44,-73.68 45.43,-73.61')),
   zone('suburb', 7200, places('45.46,-73.86 45.48,-73.73 45.48,-73.62 45.56,-73.69 45.63,-73.56')),
   zone('suburb', 4500, places('45.54,-73.82 45.6,-73.75')), // Laval
   zone('suburb', 5000, places('45.39,-73.54 45.48,-73.45 45.59,-73.44')), // The south shore
@@ -84,7 +90,7 @@ const ZONES = [
 
 export function landUseAt(at: Point): LandUse {
   const upland = uplandShare(...at);
-  if (upland > 0.2) return upland > 0.45 && patchiness(...at, 900) > 0.62 ? 'park' : 'woods';
+  if (upland > 0.3) return 'woods';
   const raggedness = 0.6 + 0.8 * patchiness(...at, 2500);
   const found = ZONES.find(({ radiusM, line }) => distanceToLineM(line, at) < radiusM * raggedness);
   if (found) return found.use;

@@ -76,15 +76,16 @@ function climb({ at, radiusM }: Hill, xM: number, yM: number): number {
 }
 
 /** The Laurentians rise about 35 km to the north-west, which is the pilot's right. */
-const laurentianShare = (yM: number) => smoothstep(33_000, 55_000, yM);
+const laurentianShare = (xM: number, yM: number) =>
+  smoothstep(33_000, 55_000, yM + 6000 * Math.sin(xM / 9000));
 
 /** From 0 on the plain to 1 on the heights, which are wooded. */
 export const uplandShare = (xM: number, yM: number): number =>
-  HILLS.reduce((most, each) => Math.max(most, climb(each, xM, yM)), laurentianShare(yM));
+  HILLS.reduce((most, each) => Math.max(most, climb(each, xM, yM)), laurentianShare(xM, yM));
 
 export const generatedElevationM: GroundElevation = (xM, yM) => {
   const plainM = plainAltM(xM, yM);
-  const upland = laurentianShare(yM);
+  const upland = laurentianShare(xM, yM);
   let riseM = upland > 0 ? upland * 520 * patchiness(xM, yM, 9000) : 0;
   for (const each of HILLS)
     riseM = Math.max(riseM, (each.summitAltM - plainM) * climb(each, xM, yM));

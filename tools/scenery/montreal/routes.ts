@@ -50,6 +50,7 @@ export const BOULEVARDS = [
   route(points('-15300,-6000 -14400,-1800 -14080,0 -13900,2400 -14400,6000')), // Pie-IX
   route(points('-537,1700 -3000,1500 -7500,1250 -12000,1500 -19000,1900')), // Henri-Bourassa
   route(points('-2000,-2300 -4300,-1250 -7400,-200 -11500,650')), // Côte-Vertu and Sauvé
+  route(points('-9000,-2500 -9500,0 -9900,2100 -10300,6000')), // Saint-Laurent and the Viau bridge
   route(points('5000,-300 4500,1200 3900,3000 3300,5200')), // Des Sources
 ];
 

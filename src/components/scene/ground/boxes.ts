@@ -2,6 +2,7 @@ import {
   attribute,
   cos,
   exp,
+  fwidth,
   mix,
   positionGeometry,
   sin,
@@ -29,8 +30,8 @@ import { instancesFrom, linearColour, scenePositionM } from './records';
 
 const WINDOW_M = vec2(3.4, 3.3);
 const GLASS_ALBEDO = vec3(0.035, 0.045, 0.055);
-const LIT_WINDOW_CD_M2 = vec3(2.6, 2, 1.3);
-const ROOF_GRAIN_M = 170;
+const LIT_WINDOW_CD_M2 = vec3(1.9, 1.45, 0.95);
+const ROOF_GRAIN_M = 330;
 /** The share of the sunlight on the ground that comes back onto a wall. */
 const GROUND_BOUNCE = 0.16;
 
@@ -82,7 +83,7 @@ export function createBoxes(
   const cornerM = centreM.add(turned(localM, yawRad));
   const face = attribute<'vec3'>('face', 'vec3');
 
-  const seed = roof.w;
+  const seed = place.x.mul(7).add(place.y.mul(13)).mod(997);
   const aboveBaseM = localM.y.add(halfM.y);
   const bays = vec2(localM.dot(face.zyx), aboveBaseM)
     .div(WINDOW_M)
@@ -93,18 +94,27 @@ export function createBoxes(
     varying(localM.xz.div(ROOF_GRAIN_M).add(seed.mul(0.137))),
   ).g;
 
-  const isWall = varying(face.y.oneMinus());
   const heightM = varying(aboveBaseM);
+  // A pitched roof is drawn as the top of the walls, which is all that shows of it from the final.
+  const eavesM = varying(halfM.y.mul(2).sub(roof.w.mul(0.1)));
+  const isWall = varying(face.y.oneMinus()).mul(
+    eavesM.sub(heightM).div(fwidth(heightM).max(1e-3)).add(0.5).saturate(),
+  );
   // Sheds have windows on the ground floor alone.
   const glazing = varying(size.w.div(100)).mul(isWall);
   const glazed = smoothstep(0.1, 0.2, glazing)
     .mul(step(heightM, glazing.pow(4).mul(2000)))
     .mul(glazing.add(0.3).min(1));
-  const paint = varying(linearColour(mix(wall, roof, face.y))).mul(grain.sub(0.5).mul(1.1).add(1));
+  const paint = mix(varying(linearColour(roof)), varying(linearColour(wall)), isWall).mul(
+    grain
+      .sub(0.5)
+      .mul(mix(1.6, 0.6, isWall))
+      .add(1),
+  );
   const albedo = mix(paint, GLASS_ALBEDO, windows.r.mul(glazed));
 
   const lampLux = varying(wall.w)
-    .mul(mix(0.03, exp(heightM.div(-6)), isWall))
+    .mul(mix(0.04, exp(heightM.div(-6)), isWall))
     .mul(env.cityLights);
   const bouncedLux = env.sunOnGroundLux.mul(
     env.sunDirection.y.max(0).mul(isWall).mul(GROUND_BOUNCE),
@@ -113,7 +123,11 @@ export function createBoxes(
   const litWindows = LIT_WINDOW_CD_M2.mul(windows.g.mul(glazed).mul(env.cityLights));
   const color = shadeSurface(env, {
     albedo,
-    normal: varying(turned(face.mul(towardEye), yawRad)),
+    normal: mix(
+      vec3(0, 1, 0),
+      varying(turned(face.mul(towardEye), yawRad)),
+      isWall.max(0.45),
+    ).normalize(),
     positionM: varying(cornerM),
     glowCdM2: albedo.mul(nearbyLux).div(Math.PI).add(litWindows),
   });

@@ -1,4 +1,4 @@
-import { attribute, mix, smoothstep, texture, userData, vec2, vec3, vec4 } from 'three/tsl';
+import { attribute, float, mix, smoothstep, texture, userData, vec2, vec3, vec4 } from 'three/tsl';
 import {
   BufferAttribute,
   BufferGeometry,
@@ -21,8 +21,11 @@ interface Pictures {
   grain: Texture;
 }
 
-/** Tufts for the flare, and worn patches for short final. Their ratio hides the repeats. */
-const GRAIN_SIZES_M = [9, 131];
+/** The grain repeats at these sizes: tufts for the flare, and worn patches for short final. */
+const TUFTS_M = 9;
+const PATCHES_M = 135;
+/** On a coarse tile the patches grow to this share of its width, and stand in for roofs. */
+const PATCHES_PER_TILE = 1 / 40;
 /** From the final, houses, hedges and trees hide most of the lamplit ground. */
 const LIT_GROUND_IN_VIEW = 0.22;
 
@@ -37,10 +40,11 @@ function terrainColor(env: Environment, positionM: Vec3, normal: Vec3, grain: Te
   const mask = ofTile('mask', 'texture').context({ getUV });
   const [water, builtUp, lamplight] = [smoothstep(0.1, 0.6, mask.r), mask.g, mask.b];
 
-  const [tufts, patches] = GRAIN_SIZES_M.map((sizeM) =>
+  const patchesM = frame.w.mul(PATCHES_PER_TILE).max(PATCHES_M);
+  const [tufts, patches] = [float(TUFTS_M), patchesM].map((sizeM) =>
     texture(grain, placeM.div(sizeM)).rgb.sub(0.5),
   );
-  const roughness = mix(2.6, 0.8, builtUp);
+  const roughness = mix(2.6, patchesM.div(PATCHES_M).min(4), builtUp).mul(water.oneMinus());
   const albedo = colour.mul(tufts.add(patches.mul(0.7)).mul(roughness).add(1).max(0.2));
 
   const lampLux = lamplight.mul(FULL_LAMPLIGHT_LUX * LIT_GROUND_IN_VIEW).mul(env.cityLights);
@@ -49,7 +53,8 @@ function terrainColor(env: Environment, positionM: Vec3, normal: Vec3, grain: Te
     normal: mix(normal, vec3(0, 1, 0), water).normalize(),
     positionM,
     glowCdM2: albedo.mul(LAMPLIGHT_TINT).mul(lampLux).div(Math.PI),
-    gloss: water,
+    // Cat's-paws of wind dull the water in patches.
+    gloss: water.mul(patches.g.mul(2.5).add(0.95)).saturate(),
   });
 }
 

@@ -3,7 +3,7 @@ import { RecordStore, type KeyValueStore } from '../services/records/recordStore
 import { noticeShown } from './notices';
 import type { Stored } from './stored';
 
-/** A tap is written at once; a dragged slider is written at most this often. */
+/** A change is written at once, but one record, such as a dragged slider's, at most this often. */
 const WRITE_INTERVAL_MS = 500;
 
 /**
@@ -19,39 +19,54 @@ export async function persist<State>(
   const loaded = await recordStore.load(slices.map(({ kind }) => kind));
   slices.forEach((slice, i) => store.dispatch(slice.loaded(loaded[i])));
 
-  const snapshot = () => slices.map((slice) => slice.records(store.getState()));
-  const onDisk = snapshot().map((records) => new Map(Object.entries(records)));
+  const writers = slices.map((slice) =>
+    throttledWriter(
+      () => slice.records(store.getState()),
+      (id, record) => recordStore.write(slice.kind, id, record),
+    ),
+  );
+  store.subscribe(() => writers.forEach((writer) => writer.writeChanges()));
+  return async () => void (await Promise.all(writers.map((writer) => writer.flush())));
+}
 
-  async function writeChanges() {
-    for (const [i, records] of snapshot().entries()) {
-      for (const id of new Set([...onDisk[i].keys(), ...Object.keys(records)])) {
-        if (onDisk[i].get(id) === records[id]) continue;
-        // A failed write stays different from `onDisk`, so the next change tries it again.
-        if (await recordStore.write(slices[i].kind, id, records[id])) {
-          onDisk[i].set(id, records[id]);
-        }
-      }
+function throttledWriter(
+  records: () => Record<string, unknown>,
+  write: (id: string, record: unknown) => Promise<boolean>,
+) {
+  const sent = new Map(Object.entries(records()));
+  const resting = new Set<string>();
+  const failed = new Set<string>();
+  let writing = Promise.resolve();
+
+  function send(id: string, record: unknown) {
+    if (record === undefined) sent.delete(id);
+    else sent.set(id, record);
+    failed.delete(id);
+    writing = writing.then(async () => void ((await write(id, record)) || failed.add(id)));
+  }
+
+  function changedIds(): string[] {
+    const current = records();
+    const ids = new Set([...sent.keys(), ...Object.keys(current)]);
+    return [...ids].filter((id) => sent.get(id) !== current[id]);
+  }
+
+  function writeChanges() {
+    for (const id of changedIds().filter((changed) => !resting.has(changed))) {
+      send(id, records()[id]);
+      resting.add(id);
+      setTimeout(() => {
+        resting.delete(id);
+        writeChanges();
+      }, WRITE_INTERVAL_MS);
     }
   }
 
-  let writing = Promise.resolve();
-  const flush = () => (writing = writing.then(writeChanges));
-
-  let seen = snapshot().flatMap(Object.values);
-  let resting = false;
-  function writeIfChanged() {
-    if (resting) return;
-    const current = snapshot().flatMap(Object.values);
-    if (current.length === seen.length && current.every((record, i) => record === seen[i])) return;
-    seen = current;
-    resting = true;
-    void flush();
-    setTimeout(() => {
-      resting = false;
-      writeIfChanged();
-    }, WRITE_INTERVAL_MS);
+  /** Also tries again whatever failed. */
+  function flush() {
+    for (const id of new Set([...changedIds(), ...failed])) send(id, records()[id]);
+    return writing;
   }
 
-  store.subscribe(writeIfChanged);
-  return flush;
+  return { writeChanges, flush };
 }

@@ -82,5 +82,8 @@ export function createStoredCollection<Name extends string, Item extends { id: s
   };
 }
 
+/** Numeric, so that "Wing 2" comes before "Wing 10". */
+const collator = new Intl.Collator(undefined, { numeric: true });
+
 export const byName = (a: { name: string }, b: { name: string }): number =>
-  a.name.localeCompare(b.name);
+  collator.compare(a.name, b.name);

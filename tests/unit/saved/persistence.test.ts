@@ -57,6 +57,15 @@ describe('saved data', () => {
     expect((await launch(storage)).getState().conditions.rvrM).toBe(220);
   });
 
+  it('never makes one save wait for another', async () => {
+    const storage = memoryStorage();
+    const app = await launch(storage);
+    app.dispatch(presetChosen('night'));
+    for (const id of ['10', '2']) app.dispatch(app.notes.saved({ id, name: `Note ${id}` }));
+    await vi.advanceTimersByTimeAsync(0);
+    expect((await launch(storage)).names()).toEqual(['Note 2', 'Note 10']);
+  });
+
   it('writes and deletes one record a key', async () => {
     const storage = memoryStorage();
     const app = await launch(storage);
@@ -121,7 +130,7 @@ describe('saved data', () => {
     }
   });
 
-  it('reports a failed write, and makes it good with the next', async () => {
+  it('reports a failed write, and tries again when the app leaves the screen', async () => {
     const storage = memoryStorage();
     const app = await launch(storage);
     storage.setItem.mockRejectedValueOnce(new Error('disk full'));

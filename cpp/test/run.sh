@@ -12,7 +12,7 @@ libraries=(lua5.4 javascriptcoregtk-4.1)
 mkdir -p $out
 
 flags=(-std=c++20 -DNDEBUG -Icpp/test -I$jsc $(pkg-config --cflags "${libraries[@]}"))
-for folder in . jsi callinvoker react/bridging react/nativemodule/core; do
+for folder in . jsi callinvoker react/bridging react/debug react/nativemodule/core; do
   flags+=(-isystem $common/$folder)
 done
 

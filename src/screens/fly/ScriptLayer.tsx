@@ -11,6 +11,7 @@ import { useAppSelector } from '../../redux/hooks';
 import type { FlightSession } from './FlightSession';
 import { useScriptRun } from './useScriptRun';
 
+const RVR_READOUT_PT = 108;
 const SHOWN_LINES = 3;
 /** Then the view is cleared of what was printed. Warnings and errors stay. */
 const PRINT_SHOWN_MS = 6000;
@@ -82,5 +83,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
     backgroundColor: colors.glass,
   },
-  edit: { position: 'absolute', top: space.xs, right: space.xs },
+  edit: { position: 'absolute', top: space.xs, right: RVR_READOUT_PT },
 });

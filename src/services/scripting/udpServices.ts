@@ -8,8 +8,9 @@ import { portSchema, type PortDirection } from './portPermission';
 import type { Services } from './sandbox';
 
 const MOST_WAITING = 1024;
-/** Either way. A loop that drains a burst is thereby spread over several steps. */
-const MOST_PER_CALL = 16;
+const MOST_SENT_PER_CALL = 16;
+/** A loop that drains a burst is thereby spread over several steps. */
+const MOST_RECEIVED_PER_CALL = 4;
 const LARGEST_DATAGRAM_BYTES = 65_507;
 
 const hostSchema = z.string().regex(/^[\w.-]{1,253}$/, 'must be an IPv4 address or a host name');
@@ -59,14 +60,14 @@ export function udpServices({ open, permits }: UdpAccess, console: ScriptConsole
         port: permitted(port, 'send'),
         data: argument('udp.send data', dataSchema, data),
       };
-      if (outbox.length === MOST_PER_CALL) {
-        throw new Error(`udp.send: at most ${MOST_PER_CALL} datagrams in one step`);
+      if (outbox.length === MOST_SENT_PER_CALL) {
+        throw new Error(`udp.send: at most ${MOST_SENT_PER_CALL} datagrams in one step`);
       }
       outbox.push(datagram);
     },
     'udp.receive'(port) {
       const inbox = inboxOf(permitted(port, 'receive'));
-      const datagram = received < MOST_PER_CALL ? inbox.shift() : undefined;
+      const datagram = received < MOST_RECEIVED_PER_CALL ? inbox.shift() : undefined;
       if (!datagram) return [];
       received++;
       const { bytes, sender } = datagram;

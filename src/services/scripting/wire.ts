@@ -45,8 +45,11 @@ export function readValue({ bytes, view }: Mailbox, at: number): LuaValue {
     const count = view.getUint32(at, true);
     at += 4;
     if (tag === STRING) return bytes.toString('latin1', at, (at += count));
-    if (tag === LIST) return Array.from({ length: count }, next);
-    return Object.fromEntries(Array.from({ length: count / 2 }, () => [next(), next()]));
+    const items: LuaValue[] = [];
+    for (let i = 0; i < count; i += tag === LIST ? 1 : 2) {
+      items.push(tag === LIST ? next() : [next(), next()]);
+    }
+    return tag === LIST ? items : Object.fromEntries(items as [string, LuaValue][]);
   }
   return next();
 }

@@ -29,5 +29,5 @@ autopilot.engage()
 
 function draw()
   screen.text(0.02, 0.05, ("L/D %.1f"):format(liftOverDrag))
-  screen.gauge(0.9, 0.4, "AOA", state.aoaDeg, -5, 20)
+  screen.gauge(0.88, 0.4, "AOA", state.aoaDeg, -5, 20)
 end

@@ -43,6 +43,6 @@ function draw()
   if warning and state.timeS % 1 < 0.6 then
     screen.text(0.02, 0.05, warning, "red")
   end
-  screen.gauge(0.1, 0.4, "L RPM", state.rpmLeft, 0, 2700)
-  screen.gauge(0.9, 0.4, "R RPM", state.rpmRight, 0, 2700)
+  screen.gauge(0.12, 0.4, "L RPM", state.rpmLeft, 0, 2700)
+  screen.gauge(0.88, 0.4, "R RPM", state.rpmRight, 0, 2700)
 end

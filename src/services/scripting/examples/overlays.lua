@@ -17,8 +17,8 @@ end
 
 local function drawProfile()
   local function x(i) return 0.35 + 0.01 * i end
-  local function y(i) return 0.3 - 0.25 * math.min(heightsFt[i] / 1500, 1) end
-  screen.line(x(1), 0.3, x(30), 0.3)
+  local function y(i) return 0.4 - 0.2 * math.min(heightsFt[i] / 3000, 1) end
+  screen.line(x(1), 0.4, x(30), 0.4)
   for i = 2, #heightsFt do
     screen.line(x(i - 1), y(i - 1), x(i), y(i), "cyan")
   end
@@ -35,7 +35,7 @@ function draw()
   end
 
   local speedColour = state.stallWarning and "red" or "white"
-  screen.gauge(0.1, 0.4, "KT", state.iasKt, 0, 200, speedColour)
-  screen.gauge(0.9, 0.4, "FT/MIN", state.climbFpm, -1500, 1500, "amber")
+  screen.gauge(0.12, 0.4, "KT", state.iasKt, 0, 200, speedColour)
+  screen.gauge(0.88, 0.4, "FT/MIN", state.climbFpm, -1500, 1500, "amber")
   drawProfile()
 end

@@ -32,6 +32,12 @@ local values, written, coefficients = {}, {}, {}
 local writable = byName(names.writable)
 local mayControl
 
+-- Only the variables that the source names are sent with each call.
+local function readUnsent(name)
+  local value = wire.ask("read", name)
+  return type(value) == "number" and value + 0.0 or value
+end
+
 local function writeControl(_, name, value)
   local variable = writable[name]
   if not mayControl then fail("controls can be set only in step() or while the script loads") end
@@ -53,8 +59,7 @@ end
 
 local flight = {
   stateBytes = 8 * #names.sent,
-  -- Only the variables that the source names are sent with each call. Any other is asked for.
-  state = strict.view("state", byName(names.variables), nil, function(name) return (wire.ask("read", name)) end, values),
+  state = strict.view("state", byName(names.variables), nil, readUnsent, values),
   controls = strict.view("controls", writable, writeControl, readControl),
   coefficients = strict.view("coefficients", coefficients, writeCoefficient),
 }

@@ -8,6 +8,7 @@ local error, xpcall, min, getinfo, sethook = error, xpcall, math.min, debug.geti
 
 local HOOK_INSTRUCTIONS = 100
 local STALL_MS = 0.15
+local SERVICE_MS = 0.01
 local DEAREST_STALL_MS = 20
 local FULL_ALLOWANCE_MS = 60
 local REFILL_PER_RUN_MS = 0.5
@@ -17,13 +18,13 @@ local meter = {}
 local allowanceMs, leftMs, lastMs = FULL_ALLOWANCE_MS, 0, 0
 local lateAt -- where the script was when its time ran out
 
-local function isLate()
+local function isLate(usualMs)
   local nowMs = clockMs()
   local gapMs = nowMs - lastMs
   lastMs = nowMs
-  if gapMs > STALL_MS then
+  if gapMs > usualMs then
     local costMs = min(gapMs, DEAREST_STALL_MS)
-    if costMs <= allowanceMs then allowanceMs, gapMs = allowanceMs - costMs, STALL_MS end
+    if costMs <= allowanceMs then allowanceMs, gapMs = allowanceMs - costMs, usualMs end
   end
   leftMs = leftMs - gapMs
   return leftMs < 0
@@ -40,12 +41,17 @@ local function cutOff()
 end
 
 function hook()
-  if isLate() and getinfo(2, "f").func ~= meter.run then cutOff() end
+  if isLate(STALL_MS) and getinfo(2, "f").func ~= meter.run then cutOff() end
 end
 
 --- For code that works long between instructions, or that has just caught an error.
 function meter.check()
-  if isLate() then cutOff() end
+  if isLate(STALL_MS) then cutOff() end
+end
+
+--- For just after the app has done something for the script. Its code is slow while it is cold.
+function meter.served()
+  if isLate(SERVICE_MS) then cutOff() end
 end
 
 --- Puts the running coroutine under the limit.
@@ -70,7 +76,7 @@ function meter.run(limitMs, job, argument)
   sethook(hook, "", HOOK_INSTRUCTIONS)
   local ok, message = xpcall(job, errors.describe, argument)
   sethook()
-  local late = isLate()
+  local late = isLate(STALL_MS)
   -- A run that was in time even with its stalls needed no excuse.
   if lastMs - startedMs <= limitMs then allowanceMs = allowedMs end
   allowanceMs = min(allowanceMs + REFILL_PER_RUN_MS, FULL_ALLOWANCE_MS)

@@ -69,8 +69,11 @@ end
 
 --- Calls one of the app's services. What it throws becomes an error on the script's line.
 function wire.ask(service, ...)
+  local request = wire.encode(service, ...)
   meter.check()
-  local answer = wire.decode(host.ask(wire.encode(service, ...)), 1)
+  local reply = host.ask(request)
+  meter.served()
+  local answer = wire.decode(reply, 1)
   if type(answer) == "string" then fail(answer) end
   return spread(answer, 1, 3)
 end

@@ -29,11 +29,14 @@ it('check passes a sound script without running it', () => {
   expect(fs.existsSync(inFolder('ran'))).toBe(false);
 });
 
-it.each([['check'], ['fly', '--script']])('%s refuses a syntax error as FILE:LINE: message', (...command) => {
-  const path = script('x = 1\nx = = 2\n');
-  const stderr = `${path}:2: unexpected symbol near '='\n`;
-  expect(fss(...command, path)).toMatchObject({ status: 1, stdout: '', stderr });
-});
+it.each([['check'], ['fly', '--script']])(
+  '%s refuses a syntax error as FILE:LINE: message',
+  (...command) => {
+    const path = script('x = 1\nx = = 2\n');
+    const stderr = `${path}:2: unexpected symbol near '='\n`;
+    expect(fss(...command, path)).toMatchObject({ status: 1, stdout: '', stderr });
+  },
+);
 
 it('an endless loop is stopped, and the autopilot lands', () => {
   const path = script('function step()\n  while true do end\nend');
@@ -59,7 +62,14 @@ it('no path or link leads out of the folder, or onto a script', () => {
   fs.symlinkSync(join(root, 'new.txt'), inFolder('dangling-link'));
   fs.symlinkSync(other, inFolder('script-link'));
   fs.linkSync(other, inFolder('hard-link'));
-  const escapes = [outside, '../outside.txt', 'file-link', 'folder-link/outside.txt', 'folder-link/new.txt', 'dangling-link'];
+  const escapes = [
+    outside,
+    '../outside.txt',
+    'file-link',
+    'folder-link/outside.txt',
+    'folder-link/new.txt',
+    'dangling-link',
+  ];
   const scripts = ['main.txt', 'other.lua', 'script-link', 'hard-link'];
   const source = [
     ...escapes.map((path) => `assert(not io.open("${path}"))`),
@@ -81,7 +91,16 @@ it('a datagram reaches an allowed port, and only an allowed one', async () => {
   expect(fly(path).console[0]).toMatch(/not permitted/);
 
   const received = once(socket, 'message');
-  await promisify(execFile)('node', [FSS, 'fly', '--seconds', '1', '--script', path, '--allow-port', `${port}`]);
+  await promisify(execFile)('node', [
+    FSS,
+    'fly',
+    '--seconds',
+    '1',
+    '--script',
+    path,
+    '--allow-port',
+    `${port}`,
+  ]);
   expect(String((await received)[0])).toBe('hello');
   socket.close();
 });

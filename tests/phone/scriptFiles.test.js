@@ -39,18 +39,21 @@ test.each([
   [1, 'old'],
   [2, 'new'],
   [3, 'new'],
-])('a save that is cut off after %i of its four steps leaves the %s script', async (steps, source) => {
-  const app = await launch();
-  const id = app.dispatch(scriptCreated({ name: 'Mine', source: 'old' }));
-  await app.flush();
-  disk.changesLeft = steps;
-  app.dispatch(scriptChanged(id, { source: 'new' }));
-  await app.flush();
-  expect(app.getState().notices).toEqual([expect.stringContaining('could not be saved')]);
+])(
+  'a save that is cut off after %i of its four steps leaves the %s script',
+  async (steps, source) => {
+    const app = await launch();
+    const id = app.dispatch(scriptCreated({ name: 'Mine', source: 'old' }));
+    await app.flush();
+    disk.changesLeft = steps;
+    app.dispatch(scriptChanged(id, { source: 'new' }));
+    await app.flush();
+    expect(app.getState().notices).toEqual([expect.stringContaining('could not be saved')]);
 
-  expect((await launch()).saved()).toMatchObject([{ source }]);
-  expect(disk.files.size).toBe(1);
-});
+    expect((await launch()).saved()).toMatchObject([{ source }]);
+    expect(disk.files.size).toBe(1);
+  },
+);
 
 test('what a script writes is there, byte for byte, at the next launch', async () => {
   disk.changesLeft = Infinity;

@@ -27,7 +27,10 @@ const RUNAWAYS = {
     'local function f() local x <close> = setmetatable({}, {__close = f}) while true do end end f()',
   'a growing table': 'local t = {} while true do t[#t + 1] = {} end',
   'a doubling string': 'local s = "x" while true do s = s .. s end',
-  'caught failures to allocate': [MEGABYTE, 'while true do pcall(function() return big .. big end) end'],
+  'caught failures to allocate': [
+    MEGABYTE,
+    'while true do pcall(function() return big .. big end) end',
+  ],
   'garbage on a full heap':
     'local t = {} pcall(function() while true do t[#t + 1] = ("x"):rep(99):rep(999) end end) pcall(function() while true do t = {t} end end) while true do local _ = {} end',
   'a huge string.rep': 'local s = ("x"):rep(1e12)',
@@ -60,7 +63,17 @@ const runaways = Object.entries(RUNAWAYS).flatMap(([name, code]) => {
 
 const stops = (name, source, shows) => ({ name, source, shows, status: 'stopped' });
 const runs = (name, source, shows) => ({ name, source, shows, status: 'running' });
-const REFUSED_PATHS = ['../a', '/a', 'b/../../a', '..\\\\a', 'C:/a', '.saved/a', 'a\\0b', 'a.LUA', ''];
+const REFUSED_PATHS = [
+  '../a',
+  '/a',
+  'b/../../a',
+  '..\\\\a',
+  'C:/a',
+  '.saved/a',
+  'a\\0b',
+  'a.LUA',
+  '',
+];
 
 // prettier-ignore
 export const SANDBOX_CASES = [

@@ -8,11 +8,13 @@ export function installFileSystem() {
   const files = new Map();
   const disk = { files, changesLeft: Infinity };
   const read = (path) => files.get(path) ?? fail(`ENOENT: ${path}`);
-  const change = (apply, onCrash) => async (...args) => {
-    if (disk.changesLeft-- > 0) return void apply(...args);
-    if (disk.changesLeft === -1) onCrash?.(...args);
-    fail('the app was ended');
-  };
+  const change =
+    (apply, onCrash) =>
+    async (...args) => {
+      if (disk.changesLeft-- > 0) return void apply(...args);
+      if (disk.changesLeft === -1) onCrash?.(...args);
+      fail('the app was ended');
+    };
   const bytesOf = (base64) => Buffer.from(base64, 'base64');
 
   installNativeModule('ReactNativeFs', {

@@ -78,7 +78,10 @@ it('draw() gives the shapes of its last frame only', () => {
 });
 
 it('the console keeps its last 500 lines, and joins what io.write leaves open', () => {
-  const { run, fly } = scriptFlight(host, 'function step() io.write("a", 1) print(("x"):rep(5000)) end');
+  const { run, fly } = scriptFlight(
+    host,
+    'function step() io.write("a", 1) print(("x"):rep(5000)) end',
+  );
   fly(3);
   expect(run.console.lines).toHaveLength(500);
   expect(run.console.lines[499].text).toBe(`a1${'x'.repeat(998)}`);
@@ -101,10 +104,14 @@ describe('files', () => {
 
   it('stop growing at the quota, and the flight goes on', async () => {
     const disk = {};
-    const source = 'local f, s = io.open("big", "w"), ("x"):rep(5000) function step() f:write(s) end';
+    const source =
+      'local f, s = io.open("big", "w"), ("x"):rep(5000) function step() f:write(s) end';
     const { run, fly, output } = scriptFlight(host, source, { disk });
     fly(4);
-    expect([run.status, output()]).toEqual(['running', expect.stringMatching(/^[^\n]*4 MB quota$/)]);
+    expect([run.status, output()]).toEqual([
+      'running',
+      expect.stringMatching(/^[^\n]*4 MB quota$/),
+    ]);
     await run.stop();
     expect(disk.big).toHaveLength(4_000_000);
   });

@@ -8,20 +8,23 @@ import { host } from './host';
 const example = (id, options) =>
   scriptFlight(host, EXAMPLES.find((found) => found.id === id).source, options);
 
-it.each(EXAMPLES)('bug report 10: $name runs 60 s under a UDP burst without an overrun', async ({ source }) => {
-  const network = recordingUdp();
-  const listening = `${source}
+it.each(EXAMPLES)(
+  'bug report 10: $name runs 60 s under a UDP burst without an overrun',
+  async ({ source }) => {
+    const network = recordingUdp();
+    const listening = `${source}
     local own = step
     function step(dt) while udp.receive(5000) do end if own then own(dt) end end`;
-  const ports = [{ port: 5000, direction: 'receive', enabled: true }];
-  const { run, fly, output } = scriptFlight(host, listening, { ports, openUdp: network.open });
-  fly(1);
-  await network.settled();
-  for (let i = 0; i < 2000; i++) network.inject(5000, 'x'.repeat(500));
-  fly(59);
-  expect(output()).not.toMatch(/overran/);
-  expect(run.status).toBe('running');
-});
+    const ports = [{ port: 5000, direction: 'receive', enabled: true }];
+    const { run, fly, output } = scriptFlight(host, listening, { ports, openUdp: network.open });
+    fly(1);
+    await network.settled();
+    for (let i = 0; i < 2000; i++) network.inject(5000, 'x'.repeat(500));
+    fly(59);
+    expect(output()).not.toMatch(/overran/);
+    expect(run.status).toBe('running');
+  },
+);
 
 it.each([
   ['descending on final', { start: { kind: 'final', nm: 3 } }],
@@ -47,7 +50,11 @@ it.each([327, 147])('the light twin lands itself in a 15 kt crosswind from %s°'
   const { flight, fly } = example('light-twin', { conditions: { windDir, windKt: 15 } });
   fly(300);
   const { outcome, touchdown, rolloutMaxOffsetM } = flight.report;
-  expect([outcome, flight.autopilot.engaged, touchdown.mainsFirst]).toEqual(['landed', false, true]);
+  expect([outcome, flight.autopilot.engaged, touchdown.mainsFirst]).toEqual([
+    'landed',
+    false,
+    true,
+  ]);
   expect(touchdown.sinkFpm).toBeLessThan(300);
   expect(Math.abs(touchdown.crabDeg)).toBeLessThan(2);
   expect(rolloutMaxOffsetM).toBeLessThan(5);

@@ -5,7 +5,11 @@ import { EXAMPLES } from '../../../src/services/scripting/examples';
 
 it('a window that starts or ends inside a long comment is coloured as one', () => {
   const lines = ['x = "[["', '--[==[', 'end ]]', 'end', ']==] end'];
-  expect(highlight(lines, 2, 4).flat().map(({ type }) => type)).toEqual(['comment', 'comment']);
+  expect(
+    highlight(lines, 2, 4)
+      .flat()
+      .map(({ type }) => type),
+  ).toEqual(['comment', 'comment']);
   expect(highlight(lines, 4, 5)[0].at(-1)).toEqual({ type: 'keyword', text: 'end' });
 });
 
@@ -18,12 +22,32 @@ it('any window of an example is coloured as in the whole', () => {
 });
 
 it('colouring never changes the text', () => {
-  const piece = fc.constantFrom('--', '[[', ']]', '[=[', '"', "'", '\\', 'end', 'f(', '1.5', '..', ' ', '\n');
-  const property = fc.property(fc.array(piece, { maxLength: 40, size: 'max' }), fc.nat(3), (pieces, from) => {
-    const lines = pieces.join('').split('\n');
-    const first = Math.min(from, lines.length - 1);
-    const rows = highlight(lines, first, first + 3);
-    expect(rows.map((row) => row.map(({ text }) => text).join(''))).toEqual(lines.slice(first, first + 3));
-  });
+  const piece = fc.constantFrom(
+    '--',
+    '[[',
+    ']]',
+    '[=[',
+    '"',
+    "'",
+    '\\',
+    'end',
+    'f(',
+    '1.5',
+    '..',
+    ' ',
+    '\n',
+  );
+  const property = fc.property(
+    fc.array(piece, { maxLength: 40, size: 'max' }),
+    fc.nat(3),
+    (pieces, from) => {
+      const lines = pieces.join('').split('\n');
+      const first = Math.min(from, lines.length - 1);
+      const rows = highlight(lines, first, first + 3);
+      expect(rows.map((row) => row.map(({ text }) => text).join(''))).toEqual(
+        lines.slice(first, first + 3),
+      );
+    },
+  );
   fc.assert(property, { seed: 54, numRuns: 2000 });
 });

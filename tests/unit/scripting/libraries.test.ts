@@ -35,12 +35,36 @@ function expectSameResults(calls, count) {
 
 it('patterns matched in Lua give what C gives', () => {
   const joined = (part, maxLength) => fc.array(part, { maxLength }).map((parts) => parts.join(''));
-  const single = fc.constantFrom('a', 'b', '.', '%d', '%a', '%s', '%S', '[ab]', '[^a]', '[%d(]', '[]a]', '%(', '^', '$');
+  const single = fc.constantFrom(
+    'a',
+    'b',
+    '.',
+    '%d',
+    '%a',
+    '%s',
+    '%S',
+    '[ab]',
+    '[^a]',
+    '[%d(]',
+    '[]a]',
+    '%(',
+    '^',
+    '$',
+  );
   const item = fc.oneof(
-    { weight: 6, arbitrary: fc.tuple(single, fc.constantFrom('', '', '*', '+', '-', '?')).map((p) => p.join('')) },
+    {
+      weight: 6,
+      arbitrary: fc
+        .tuple(single, fc.constantFrom('', '', '*', '+', '-', '?'))
+        .map((p) => p.join('')),
+    },
     { weight: 1, arbitrary: fc.constantFrom('%b()', '%f[%w]', '()', '([ab])%1') },
   );
-  const part = fc.oneof(item, item, joined(item, 2).map((inner) => `(${inner})`));
+  const part = fc.oneof(
+    item,
+    item,
+    joined(item, 2).map((inner) => `(${inner})`),
+  );
   // These match nothing, but put the worst case past what is left to C.
   const costly = 'z*'.repeat(18);
   const pattern = fc
@@ -49,16 +73,23 @@ it('patterns matched in Lua give what C gives', () => {
     .filter((text) => !/\(.*\(\[ab\]\)%1/.test(text));
   const subject = joined(fc.constantFrom(...'aaabb1 ()^$'), 12).map((text) => text || 'a');
   const init = fc.integer({ min: -14, max: 14 });
-  const replacement = fc.constantFrom('"<%0>"', '"%1%%"', '{a = "A", b = false}', 'function(a, b) return b end');
-  const calls = fc.tuple(subject, pattern, init, replacement, fc.nat(3)).map(
-    ([s, p, n, r, kind]) =>
-      [
-        `return string.find("${s}", "${p}", ${n})`,
-        `return string.match("${s}", "${p}", ${n})`,
-        `return all("${s}", "${p}", ${n})`,
-        `return string.gsub("${s}", "${p}", ${r}, ${n + 10})`,
-      ][kind],
+  const replacement = fc.constantFrom(
+    '"<%0>"',
+    '"%1%%"',
+    '{a = "A", b = false}',
+    'function(a, b) return b end',
   );
+  const calls = fc
+    .tuple(subject, pattern, init, replacement, fc.nat(3))
+    .map(
+      ([s, p, n, r, kind]) =>
+        [
+          `return string.find("${s}", "${p}", ${n})`,
+          `return string.match("${s}", "${p}", ${n})`,
+          `return all("${s}", "${p}", ${n})`,
+          `return string.gsub("${s}", "${p}", ${r}, ${n + 10})`,
+        ][kind],
+    );
   expectSameResults(calls, 3000);
 });
 

@@ -70,7 +70,8 @@ it('bug report 11: an overrun mid-step applies none of that step', async () => {
 
 it('bug report 11: an overrun while loading is reported, and nothing half-loaded runs', () => {
   fakeClock.gapMs = () => 0.1;
-  const source = 'aircraft.define{massKg = 2000} function step() print("ran") end\nwhile true do end';
+  const source =
+    'aircraft.define{massKg = 2000} function step() print("ran") end\nwhile true do end';
   const { flight, fly, output } = scriptFlight(host, source);
   fly(0.1);
   expect(output()).toMatch(/^Line 2: loading overran its 250 ms time limit\nScript stopped[^\n]*$/);

@@ -10,32 +10,47 @@ import {
   withoutView,
 } from './support/cockpit';
 
-test('Demo flies the ILS in fog to the landing card, and Retry and Home work', async ({ page }) => {
+test('a newcomer is pointed to Demo, which sets the view moving', async ({ page }) => {
   const errors = [];
   page.on('pageerror', (error) => errors.push(error.message));
-  await page.setViewportSize({ width: 667, height: 375 });
+  await page.setViewportSize({ width: 640, height: 360 });
   await page.goto('/');
   await expect(page.getByText('Tap Demo to watch a landing')).toBeVisible();
-  await key(page, 'CAT II fog').click();
-  await expect(page.getByText('RVR 350 m')).toBeVisible();
+  const view = page.getByRole('img', { name: 'View from the cockpit' });
+  await expect(view).toHaveAttribute('aria-busy', 'false', { timeout: 120_000 });
+  await expect(view).toHaveText('');
+  const runway = () => page.screenshot({ clip: { x: 220, y: 110, width: 200, height: 120 } });
+  const before = await runway();
   await key(page, 'Demo').click();
-  await expect(page.getByTestId('autopilot-modes')).toHaveText('SPEED LOC GS');
-  await expect(page.getByText('MINIMUMS')).toBeVisible({ timeout: 120_000 });
-  await expect(page.getByTestId('autopilot-modes')).toContainText('ROLLOUT', { timeout: 90_000 });
-
-  const card = page.getByRole('dialog', { name: 'Landing summary' });
-  await expect(card).toContainText('Landed on 24R', { timeout: 120_000 });
-  await expect(card).toContainText(
-    /Sink rate\d+ fpm.*threshold\d+ ft past.*offset.*height\d+ ftBounces0/,
-  );
-  await key(page, 'Retry').click();
-  await expect(card).toBeHidden();
-  await expectLit(page, 'Demo');
+  await expect(page.getByTestId('dme')).toHaveText(/^2/, { timeout: 90_000 });
+  expect((await runway()).equals(before)).toBe(false);
   expect(errors).toEqual([]);
 });
 
 test.describe('on instruments alone', () => {
   test.beforeEach(({ page }) => withoutView(page));
+
+  test('Demo flies the ILS in fog to the landing card, and Retry flies it again', async ({
+    page,
+  }) => {
+    await page.addInitScript(() => {
+      const request = requestAnimationFrame;
+      window.requestAnimationFrame = (callback) => request((nowMs) => callback(5 * nowMs));
+    });
+    await page.goto('/');
+    await key(page, 'CAT II fog').click();
+    await expect(page.getByText('RVR 350 m')).toBeVisible();
+    await key(page, 'Demo').click();
+    const card = page.getByRole('dialog', { name: 'Landing summary' });
+    await expect(card).toContainText('Landed on 24R', { timeout: 180_000 });
+    await expect(card).toContainText(
+      /Sink rate\d+ fpm.*threshold\d+ ft past.*offset.*height\d+ ftBounces0/,
+    );
+    await expect(page.getByTestId('autopilot-modes')).toContainText('ROLLOUT');
+    await key(page, 'Retry').click();
+    await expect(card).toBeHidden();
+    await expectLit(page, 'Demo');
+  });
 
   test('a crash is named, and Home opens the menu over a fresh start', async ({ page }) => {
     await page.goto('/fly?nm=0.3&mode=hand');

@@ -64,6 +64,13 @@ for (const size of [
   });
 }
 
+test('the HUD calls minimums and names the modes', async ({ page }) => {
+  await page.goto('/fly?nm=0.14&mode=autopilot&paused=true&hud=true');
+  await expect(hud(page)).toContainText('MINIMUMS');
+  await expect(hud(page)).toContainText('LOC GS');
+  await expect(hud(page)).toContainText('HDG 237');
+});
+
 test('each slider reaches both ends of its range, and the storm still flies', async ({ page }) => {
   const errors = [];
   page.on('pageerror', (error) => errors.push(error.message));

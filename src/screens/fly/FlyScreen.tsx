@@ -47,6 +47,7 @@ export function FlyScreen({ route }: StaticScreenProps<FlyParams | undefined>) {
   usePadControls(flight, session);
   useUdpHost(session);
 
+  const ended = status.outcome !== 'flying';
   const closeSheet = () => setSheet(undefined);
   const goHome = () => {
     session.reset();
@@ -68,7 +69,7 @@ export function FlyScreen({ route }: StaticScreenProps<FlyParams | undefined>) {
         </View>
         <Windscreen view={view} layout={layout} insets={insets} />
         <View style={[styles.overView, { height: view.heightPt }]}>
-          {conditions.hudOn && <Hud view={view} clearTopPt={keysBottomPt} />}
+          {conditions.hudOn && !ended && <Hud view={view} clearTopPt={keysBottomPt} />}
           <ScriptLayer session={session} view={view} clearTopPt={keysBottomPt} />
         </View>
 
@@ -87,7 +88,7 @@ export function FlyScreen({ route }: StaticScreenProps<FlyParams | undefined>) {
             onClose={closeSheet}
           />
         )}
-        {status.outcome !== 'flying' && (
+        {ended && (
           <LandingCard
             report={flight.report}
             topPt={keysBottomPt}

@@ -19,6 +19,7 @@ export function SettingsScreen() {
   const navigation = useNavigation();
   const { units, hudDefault } = useAppSelector(settings.select);
   const { speed, altitude, verticalSpeed, range, mass, force } = useUnits();
+  const symbols = [speed, altitude, verticalSpeed, range, mass, force].map(({ symbol }) => symbol);
   return (
     <Screen title="Settings">
       <Section title="Display">
@@ -29,10 +30,7 @@ export function SettingsScreen() {
           onChange={(chosen) => dispatch(settings.changed({ units: chosen }))}
         />
         <Text variant="caption" tone="muted">
-          {[speed, altitude, verticalSpeed, range, mass, force]
-            .map(({ symbol }) => symbol)
-            .join(', ')}
-          . Visibility and RVR are always in metres.
+          Figures are in {symbols.join(', ')}. Visibility and RVR are always in metres.
         </Text>
         <Toggle
           label="Start with the HUD on"

@@ -16,7 +16,14 @@ const TOLERANCE = 0.02;
 const LARGEST_CHANGE = 2;
 const SPEED_WEIGHT = 3;
 /** Transition can hop between two panels for ever, so a step that undoes the last is cut short. */
-const TRUST = { shrink: 0.5, grow: 1.5, undoing: 0.5, leastCounted: 0.4 };
+const TRUST = {
+  /** The share of the last step that counts as undoing it. */
+  undoing: 0.5,
+  shrink: 0.5,
+  grow: 1.5,
+  /** A step that was cut short may pass for converged, but not by being cut without end. */
+  leastCounted: 0.4,
+};
 
 /**
  * Newton's method for the forcings at which the marched layer and the outer flow have the same

@@ -22,7 +22,7 @@ const WAKE_GROWTH = 0.5;
 const WAKE_LENGTH = 1;
 const MOST_PANELS = 159;
 const SAMPLES_PER_SURFACE = 200;
-/** A sharp trailing edge is opened by this much, so that every section is solved one way. */
+/** A sharp trailing edge is opened by this much, so that its base has a length and a direction. */
 const LEAST_GAP = 1e-4;
 /** Dead air closes this many base thicknesses behind the edge (Drela, AIAA paper 89-2166). */
 export const DEAD_AIR_GAPS = 2.5;

@@ -17,6 +17,9 @@ export interface OuterFlow {
 }
 
 const NUDGE = 1e-5;
+const SHARP_GAP = 1.5e-4;
+/** In lengths of the last panel. */
+const SHARP_DEPTH = 0.1;
 
 const shifted = (point: Point, direction: Point, by: number) => ({
   x: point.x + by * direction.x,
@@ -90,7 +93,8 @@ class Sheets {
 }
 
 /** Each surface node's speed, per unit of each mass defect and of the freestream's x and y. */
-function* solveSurface(surface: Point[], sheets: Sheets): Job<Float64Array[], void> {
+function* solveSurface(mesh: Mesh, sheets: Sheets): Job<Float64Array[], void> {
+  const { surface, wake, bisector, gap } = mesh;
   const rows: Float64Array[] = [];
   for (const node of surface) {
     const row = sheets.newRow();
@@ -98,6 +102,11 @@ function* solveSurface(surface: Point[], sheets: Sheets): Job<Float64Array[], vo
     row[surface.length] = -1;
     rows.push(row);
     yield;
+  }
+  if (gap < SHARP_GAP) {
+    // The two edge nodes' equations would be nearly one, so still air inside the edge replaces one.
+    const depth = SHARP_DEPTH * distance(surface[0], surface[1]);
+    rows[surface.length - 1] = sheets.speedRow(shifted(wake[0], bisector, -depth), bisector, NUDGE);
   }
   const kutta = sheets.newRow();
   kutta[0] = kutta[surface.length - 1] = 1;
@@ -116,7 +125,7 @@ function* solveSurface(surface: Point[], sheets: Sheets): Job<Float64Array[], vo
 export function* solveOuterFlow(mesh: Mesh): Job<OuterFlow, void> {
   const { surface, wake } = mesh;
   const sheets = new Sheets(mesh);
-  const speeds = yield* solveSurface(surface, sheets);
+  const speeds = yield* solveSurface(mesh, sheets);
   const count = surface.length + wake.length;
   const withoutVorticity = (row: Float64Array) => {
     const reduced = row.slice(sheets.massColumn);

@@ -27,10 +27,9 @@ export const layerEquations: Equations = (from, to, errors) => {
   const length = to.arc - from.arc;
   const acceleration = to.logEdgeSpeed - from.logEdgeSpeed;
   // ∫ ds / ue for a linear ue, which stays exact up to the stagnation point.
-  const time =
-    Math.abs(acceleration) > 1e-4
-      ? (length * acceleration) / (to.edgeSpeed - from.edgeSpeed)
-      : (2 * length) / (to.edgeSpeed + from.edgeSpeed);
+  const logMeanSpeed = (to.edgeSpeed - from.edgeSpeed) / acceleration;
+  const meanSpeed = (to.edgeSpeed + from.edgeSpeed) / 2;
+  const time = length / (Math.abs(acceleration) > 1e-4 ? logMeanSpeed : meanSpeed);
   const after = downstreamWeight(from, to);
   const before = 1 - after;
 

@@ -8,7 +8,7 @@ export interface Point {
 /** In chords, from the trailing edge over the top to the nose and back underneath. */
 export type Outline = Point[];
 
-export interface ShapeFigures {
+interface ShapeFigures {
   maxThickness: number;
   /** Signed, from the chord line. */
   maxCamber: number;

@@ -1,6 +1,6 @@
 import type { PolarPoint } from './airfoil';
 
-export interface PeakLift {
+interface PeakLift {
   /** Null for an empty polar. */
   clMax: number | null;
   /** Null unless lift rises to its peak and falls again within the polar. */

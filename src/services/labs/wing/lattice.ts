@@ -19,7 +19,7 @@ export interface Strip {
 /** Each strip's circulation, for a unit airspeed and half span. */
 export type Loading = number[];
 
-export interface Lattice {
+interface Lattice {
   strips: Strip[];
   /** Of both halves, in square half spans. */
   area: number;

@@ -12,7 +12,7 @@ import { Transition } from './transition';
 const SURFACE_STIFFNESS = 1.15;
 const WAKE_STIFFNESS = 0.5;
 
-export interface LayerNode {
+interface LayerNode {
   /** The distance from the first node of the surface, or of the wake. */
   readonly arc: number;
   readonly stiffness: number;

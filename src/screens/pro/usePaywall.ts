@@ -44,7 +44,7 @@ export function usePaywall() {
     () => void send(async () => void setOffers(await billing.getPlans())),
     [send],
   );
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- holding a plan uses up its trial
+  // Holding a plan uses up its trial, so the offers change with it.
   useFocusEffect(useCallback(loadPlans, [loadPlans, heldPlan]));
 
   return {

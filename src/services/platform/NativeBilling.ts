@@ -1,6 +1,6 @@
 import { TurboModuleRegistry, type CodegenTypes, type TurboModule } from 'react-native';
 
-export type StoreOffer = {
+type StoreOffer = {
   productId: string;
   price: string;
   /** The free trial that this buyer may take, in ISO 8601 such as `P1W`, or empty. */

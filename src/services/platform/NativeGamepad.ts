@@ -1,7 +1,7 @@
 import { TurboModuleRegistry, type CodegenTypes, type TurboModule } from 'react-native';
 
 /** Some or all of a pad's inputs, by the system's own names. */
-export type SystemPad = { id: string; name: string; inputs: { [input: string]: number } };
+type SystemPad = { id: string; name: string; inputs: { [input: string]: number } };
 
 /** Every pad that the system has paired or has plugged in. */
 export interface Spec extends TurboModule {

@@ -53,9 +53,9 @@ export async function decodeTile(files: SceneryFiles, tile: TileLayout): Promise
 }
 
 const records = (rows: number[][]) => bytesOf(Int16Array.from(rows.flat(), Math.round));
-/** Sheds and their yards are floodlit, and homes and offices mostly are not. */
+/** Sheds, which have few windows, are floodlit. Little else is. */
 const wallLux = ({ glazing }: Box, index: number) =>
-  (glazing > 0.3 ? 2.4 : 7) * cellRandom(index, 0) ** 2;
+  (glazing > 0 && glazing < 0.3 ? 7 : 1.6) * cellRandom(index, 0) ** 2;
 const decimetres = (...metres: number[]) => metres.map((each) => 10 * each);
 
 /** docs/scenery.md lays the records out. */

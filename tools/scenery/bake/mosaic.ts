@@ -71,40 +71,13 @@ const span = (values: number[], size: number) => [
   clamp(Math.ceil(Math.max(...values)) + 1, 0, size),
 ];
 
-/** Fills those pixels of `values` that are still NaN, bilinearly from the samples that have data. */
-async function fillFrom(raster: Raster, grid: Grid, reading: Reading, values: Float32Array) {
-  const { bands } = reading;
-  const level = levelFor(raster, grid);
-  const lattice = projectLattice(raster, level, grid);
-  const [left, right] = span(lattice.xs, level.getWidth());
-  const [top, bottom] = span(lattice.ys, level.getHeight());
-  const [width, height] = [right - left, bottom - top];
-  if (!(width > 0 && height > 0)) return;
-
-  const samples = await readWindow(level, [left, top, right, bottom], bands);
-  const hasData = Uint8Array.from({ length: width * height }, (_, i) => {
-    const declaredGap =
-      samples[bands * i] === raster.noData && samples[bands * i + bands - 1] === raster.noData;
-    return Number(!declaredGap && !reading.isGap(samples, bands * i));
-  });
-  const convert = reading.convert(raster);
-  const sums = new Float64Array(bands);
-  for (let pixel = 0; pixel < grid.columns * grid.rows; pixel++) {
-    if (!Number.isNaN(values[bands * pixel])) continue;
-    const column = pixel % grid.columns;
-    const row = Math.floor(pixel / grid.columns);
-    const x = lattice.at(lattice.xs, column, row) - left;
-    const y = lattice.at(lattice.ys, column, row) - top;
-    if (
-      x < 0 ||
-      y < 0 ||
-      x >= width ||
-      y >= height ||
-      !hasData[Math.floor(y) * width + Math.floor(x)]
-    )
-      continue;
-
+/** Interpolates between those of the four nearest samples that have data. Gives nothing in a gap. */
+function bilinear(samples: ArrayLike<number>, hasData: Uint8Array, width: number, bands: number) {
+  const result = new Float64Array(bands);
+  return (x: number, y: number) => {
+    if (x < 0 || x >= width || !hasData[Math.floor(y) * width + Math.floor(x)]) return undefined;
     let weights = 0;
+    for (let band = 0; band < bands; band++) result[band] = 0;
     for (let corner = 0; corner < 4; corner++) {
       const cornerX = Math.floor(x - 0.5) + (corner & 1);
       const cornerY = Math.floor(y - 0.5) + (corner >> 1);
@@ -112,11 +85,36 @@ async function fillFrom(raster: Raster, grid: Grid, reading: Reading, values: Fl
       if (cornerX < 0 || cornerX >= width || !hasData[at]) continue;
       const weight = (1 - Math.abs(x - 0.5 - cornerX)) * (1 - Math.abs(y - 0.5 - cornerY));
       weights += weight;
-      for (let band = 0; band < bands; band++) sums[band] += weight * samples[bands * at + band];
+      for (let band = 0; band < bands; band++) result[band] += weight * samples[bands * at + band];
     }
-    for (let band = 0; band < bands; band++) {
-      values[bands * pixel + band] = convert(sums[band] / weights, band);
-      sums[band] = 0;
+    for (let band = 0; band < bands; band++) result[band] /= weights;
+    return result;
+  };
+}
+
+/** Fills those pixels of `values` that are still NaN. */
+async function fillFrom(raster: Raster, grid: Grid, reading: Reading, values: Float32Array) {
+  const { bands } = reading;
+  const level = levelFor(raster, grid);
+  const { xs, ys, at } = projectLattice(raster, level, grid);
+  const [left, right] = span(xs, level.getWidth());
+  const [top, bottom] = span(ys, level.getHeight());
+  if (!(right > left && bottom > top)) return;
+
+  const samples = await readWindow(level, [left, top, right, bottom], bands);
+  const hasData = new Uint8Array(samples.length / bands).map((_, i) => {
+    const declaredGap =
+      samples[bands * i] === raster.noData && samples[bands * i + bands - 1] === raster.noData;
+    return Number(!declaredGap && !reading.isGap(samples, bands * i));
+  });
+  const sampleAt = bilinear(samples, hasData, right - left, bands);
+  const convert = reading.convert(raster);
+  for (let row = 0, start = 0; row < grid.rows; row++) {
+    for (let column = 0; column < grid.columns; column++, start += bands) {
+      if (!Number.isNaN(values[start])) continue;
+      const sample = sampleAt(at(xs, column, row) - left, at(ys, column, row) - top);
+      for (let band = 0; sample && band < bands; band++)
+        values[start + band] = convert(sample[band], band);
     }
   }
 }

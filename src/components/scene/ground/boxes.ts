@@ -94,7 +94,8 @@ export function createBoxes(
     varying(localM.xz.div(ROOF_GRAIN_M).add(seed.mul(0.137))),
   ).g;
 
-  const heightM = varying(aboveBaseM);
+  // Multisampling shades a thin face at points outside it, where the height can be far below zero.
+const heightM = varying(aboveBaseM).max(0);
   // A pitched roof is drawn as the top of the walls, which is all that shows of it from the final.
   const eavesM = varying(halfM.y.mul(2).sub(roof.w.mul(0.1)));
   const isWall = varying(face.y.oneMinus()).mul(

@@ -1,4 +1,4 @@
-import { float, vec3 } from 'three/tsl';
+import { float, mix, smoothstep, vec3 } from 'three/tsl';
 import type { Mesh } from 'three/webgpu';
 import { RECORD_GROUPS } from '../../../services/airport/scenery/format';
 import type { Environment } from '../Environment';
@@ -13,9 +13,13 @@ export const LAMPLIGHT_TINT = vec3(1.45, 0.92, 0.45);
 export function createLamps(env: Environment, file: ArrayBuffer): Mesh {
   const geometry = instancedQuads({});
   const [place, look] = instancesFrom(geometry, file, RECORD_GROUPS.lamps);
+  const positionM = scenePositionM(place);
+  // Near the horizon, trees and roofs that are not drawn stand in front of most lamps.
+  const steepness = positionM.sub(env.eyeM).normalize().y.abs();
+  const unhidden = mix(0.04, 1, smoothstep(0, 0.03, steepness));
   return createLightSprites(env, geometry, {
-    positionM: scenePositionM(place),
-    candela: place.w.mul(env.cityLights),
+    positionM,
+    candela: place.w.mul(unhidden).mul(env.cityLights),
     color: linearColour(look),
     emphasis: float(1.1),
     halo: float(0.3),

@@ -47,7 +47,12 @@ function terrainColor(env: Environment, positionM: Vec3, normal: Vec3, grain: Te
   const roughness = mix(2.6, patchesM.div(PATCHES_M).min(4), builtUp).mul(water.oneMinus());
   const albedo = colour.mul(tufts.add(patches.mul(0.7)).mul(roughness).add(1).max(0.2));
 
-  const lampLux = lamplight.mul(FULL_LAMPLIGHT_LUX * LIT_GROUND_IN_VIEW).mul(env.cityLights);
+  // Far away, the lamps themselves merge into the glow.
+  const farGlow = mix(1, 3, smoothstep(6000, 20_000, positionM.distance(env.eyeM)));
+  const lampLux = lamplight
+    .mul(FULL_LAMPLIGHT_LUX * LIT_GROUND_IN_VIEW)
+    .mul(farGlow)
+    .mul(env.cityLights);
   return shadeSurface(env, {
     albedo: albedo.mul(env.wetness.mul(-0.25).add(1)),
     normal: mix(normal, vec3(0, 1, 0), water).normalize(),

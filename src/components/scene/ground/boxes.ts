@@ -95,7 +95,7 @@ export function createBoxes(
   ).g;
 
   // Multisampling shades a thin face at points outside it, where the height can be far below zero.
-const heightM = varying(aboveBaseM).max(0);
+  const heightM = varying(aboveBaseM).max(0);
   // A pitched roof is drawn as the top of the walls, which is all that shows of it from the final.
   const eavesM = varying(halfM.y.mul(2).sub(roof.w.mul(0.1)));
   const isWall = varying(face.y.oneMinus()).mul(

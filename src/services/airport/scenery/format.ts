@@ -20,7 +20,6 @@ export const manifestSchema = z.object({
     .min(1),
 });
 export type Manifest = z.infer<typeof manifestSchema>;
-export type Tile = Manifest['tiles'][number];
 
 export const FILES = {
   manifest: 'manifest.json',

@@ -52,7 +52,9 @@ export async function decodeTile(files: SceneryFiles, tile: TileLayout): Promise
   };
 }
 
-const records = (rows: number[][]) => bytesOf(Int16Array.from(rows.flat(), Math.round));
+/** In falling order of x: the scene draws only a stretch of them, and blends trees from the far end. */
+const records = (rows: number[][]) =>
+  bytesOf(Int16Array.from(rows.sort(([aXM], [bXM]) => bXM - aXM).flat(), Math.round));
 /** Sheds, which have few windows, are floodlit. Little else is. */
 const wallLux = ({ glazing }: Box, index: number) =>
   (glazing > 0 && glazing < 0.3 ? 7 : 1.6) * cellRandom(index, 0) ** 2;
@@ -73,14 +75,12 @@ export function encodeSolids({ boxes, trees, lamps }: Solids, groundM: GroundEle
       ...[...box.roof, 10 * (box.roofRiseM ?? 0)],
     ];
   };
-  // Trees are blended, so they are drawn from the far end of the view.
-  const farthestFirst = [...trees].sort((a, b) => b.at[0] - a.at[0]);
   return [
     [FILES.boxes, records(boxes.map(boxRecord))],
     [
       FILES.trees,
       records(
-        farthestFirst.map(({ at, heightM, colour, kind }) => [
+        trees.map(({ at, heightM, colour, kind }) => [
           ...at,
           ...decimetres(groundM(...at), heightM),
           ...colour,

@@ -26,6 +26,9 @@ export class Environment {
   readonly noise = createNoiseTexture();
   readonly skyView = createSkyViewTexture();
 
+  /** Along the runway, the stretch of ground on which anything can be seen. */
+  readonly sight = { minXM: 0, maxXM: 0 };
+
   readonly eyeM = vector();
   /** Where the landing light points. */
   readonly beamDirection = vector();

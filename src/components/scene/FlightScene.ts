@@ -20,6 +20,7 @@ import { createGround, type Ground } from './ground/createGround';
 import { LANDING_LIGHT_DIP_RAD } from './landingLight';
 import { createPavement } from './pavement';
 import { createRain } from './rain';
+import { limitSight } from './sight';
 import { createSky } from './sky';
 import type { ViewGeometry } from './viewGeometry';
 
@@ -74,6 +75,7 @@ export class FlightScene {
     this.resize(view, pixelsPerPt);
     placeCamera(camera, eye, view);
     this.follow(flightTimeS);
+    limitSight(this.env, eye, view);
 
     renderer.setRenderTarget(this.exposed);
     renderer.render(this.scene, camera);

@@ -1,11 +1,8 @@
 import {
   asin,
-  attribute,
   exp,
   float,
-  max,
   mix,
-  positionGeometry,
   smoothstep,
   step,
   texture,
@@ -14,7 +11,7 @@ import {
   vec3,
   vec4,
 } from 'three/tsl';
-import type { InstancedBufferGeometry, Mesh } from 'three/webgpu';
+import type { Mesh } from 'three/webgpu';
 import { PAPI_SPACING_M, type AirfieldLight } from '../../services/airport/lights';
 import {
   BEAM,
@@ -25,10 +22,11 @@ import {
 import { airfieldElevationM, RUNWAY_WIDTH_M } from '../../services/airport/runway';
 import { LIGHT_SYSTEMS, type LightSystem } from '../../services/weather/conditions';
 import { RAD_PER_DEG } from '../../utils/units';
-import type { Environment, Float, Vec3 } from './Environment';
+import type { Environment, Float, Vec3, Vec4 } from './Environment';
 import { rayTo } from './extinction';
 import { appearance, createLightSprites, spriteCorner, type Lamps } from './lightSprites';
-import { createMesh, instancedQuads, LAYER, packed, toClip } from './materials';
+import { createMesh, LAYER, toClip } from './materials';
+import { Quads } from './Quads';
 
 /** Closer together than this, the four PAPI units would merge on a phone. */
 const PAPI_LEAST_GAP_PT = 3;
@@ -53,51 +51,37 @@ const LOOKS: Record<LightSystem, Look> = {
   taxiway: [0.8, 0.6, ALONE_M, 120],
 };
 
-const lightGeometry = (lights: AirfieldLight[]) =>
-  instancedQuads({
-    place: packed(lights, ({ xM, yM, heightM, candela }) => [
-      yM,
-      airfieldElevationM(xM) + heightM,
-      -xM,
-      candela,
-    ]),
-    tint: packed(lights, ({ color, system }) => [
-      ...LIGHT_COLORS[color],
-      LIGHT_SYSTEMS.indexOf(system),
-    ]),
-    beam: packed(lights, ({ aimDeg, elevationDeg, halfWidthDeg, halfHeightDeg }) =>
+const lightQuads = (lights: AirfieldLight[]) =>
+  Quads.of(lights, (light) => {
+    const { xM, yM, aimDeg, elevationDeg, halfWidthDeg, halfHeightDeg } = light;
+    const { flashDelayS = NOT_USED, transitionDeg = NOT_USED } = light;
+    return [
+      [yM, airfieldElevationM(xM) + light.heightM, -xM, light.candela],
+      [...LIGHT_COLORS[light.color], LIGHT_SYSTEMS.indexOf(light.system)],
       [aimDeg, elevationDeg, halfWidthDeg, halfHeightDeg].map((degrees) => degrees * RAD_PER_DEG),
-    ),
-    role: packed(lights, ({ allRound, flashDelayS = NOT_USED, transitionDeg = NOT_USED }) => [
-      allRound,
-      flashDelayS,
-      transitionDeg * RAD_PER_DEG,
-      0,
-    ]),
-    look: packed(lights, ({ system }) => LOOKS[system]),
+      [light.allRound, flashDelayS, transitionDeg * RAD_PER_DEG, 0],
+      LOOKS[light.system],
+    ];
   });
 
-const [place, tint, beam, role, look] = ['place', 'tint', 'beam', 'role', 'look'].map((name) =>
-  attribute<'vec4'>(name, 'vec4'),
-);
-
-function beamShare(toEye: Vec3, elevationRad: Float): Float {
+function beamShare(beam: Vec4, toEye: Vec3, elevationRad: Float): Float {
   // Not atan, which some WebGPU drivers get wrong for a lamp dead ahead of the eye.
   const bearingRad = asin(toEye.x).add(step(toEye.z, 0).mul(Math.PI));
   const offAxis = vec2(bearingRad, elevationRad).sub(beam.xy).div(beam.zw);
   const rimsSquared = offAxis.dot(offAxis);
   const main = exp(rimsSquared.pow2().mul(-BEAM.falloff)).mul(BEAM.peak);
   const spill = exp(rimsSquared.mul(-0.12)).mul(BEAM.spill);
-  return max(main.add(spill), role.x);
+  return main.add(spill);
 }
 
 /** Lit if its flash fell anywhere in this frame, so none is missed at any frame rate. */
-function flashShare(env: Environment): Float {
-  const sinceFlashS = env.timeS.sub(role.y).div(FLASH_PERIOD_S).fract().mul(FLASH_PERIOD_S);
-  return mix(1, step(env.frameS, sinceFlashS).oneMinus(), step(0, role.y));
+function flashShare(env: Environment, delayS: Float): Float {
+  const sinceFlashS = env.timeS.sub(delayS).div(FLASH_PERIOD_S).fract().mul(FLASH_PERIOD_S);
+  return mix(1, step(env.frameS, sinceFlashS).oneMinus(), step(0, delayS));
 }
 
-function airfieldLamps(env: Environment): Lamps {
+function airfieldLamps(env: Environment, quads: Quads): Lamps {
+  const [place, tint, beam, role, look] = quads.groups;
   const { direction, lengthM } = rayTo(env, place.xyz);
   const toEye = direction.negate();
   const elevationRad = asin(toEye.y);
@@ -118,8 +102,8 @@ function airfieldLamps(env: Environment): Lamps {
     positionM: place.xyz.add(vec3(outwardM, 0, 0)),
     candela: place.w
       .mul(env.lightShares.element(tint.a.round().toInt()))
-      .mul(beamShare(toEye, elevationRad))
-      .mul(flashShare(env))
+      .mul(beamShare(beam, toEye, elevationRad).max(role.x))
+      .mul(flashShare(env, role.y))
       .mul(mix(1, PAPI_WHITE_GAIN, white)),
     color: mix(tint.rgb, vec3(...LIGHT_COLORS.white), white),
     emphasis: look.x,
@@ -129,7 +113,8 @@ function airfieldLamps(env: Environment): Lamps {
 }
 
 /** Wet pavement draws each lamp out into a streak that runs toward the eye. */
-function createWetStreaks(env: Environment, geometry: InstancedBufferGeometry, lamps: Lamps): Mesh {
+function createWetStreaks(env: Environment, quads: Quads): Mesh {
+  const lamps = airfieldLamps(env, quads);
   const { ray, peak } = appearance(env, lamps);
   const footM = mix(lamps.positionM, vec3(env.eyeM.x, lamps.positionM.y, env.eyeM.z), 0.05);
   const [lamp, foot] = [toClip(lamps.positionM), toClip(footM)];
@@ -140,35 +125,37 @@ function createWetStreaks(env: Environment, geometry: InstancedBufferGeometry, l
   const lensPt = env.focalPt.mul(0.12).div(ray.lengthM);
   const halfWidthPt = lensPt.mul(2.4).add(2.4).mul(shown);
   const lengthPt = lensPt.mul(60).add(6).min(110).mul(shown);
-  const { x: across, y: along } = positionGeometry;
+  const { x: across, y: along } = quads.corner;
   const offsetPt = down
     .mul(along.add(1).mul(0.5).mul(lengthPt))
     .add(vec2(down.y.negate(), down.x).mul(across.mul(halfWidthPt)));
 
-  const corner = varying(positionGeometry.xy);
+  const corner = varying(quads.corner);
   const reach = corner.y.add(1).mul(0.5).saturate();
   // The surface's texture breaks the streak up, and it widens as it nears the eye.
   const ripple = texture(
     env.noise,
-    corner.mul(vec2(0.012, 0.16)).add(varying(place.xz.mul(0.037))),
+    corner.mul(vec2(0.012, 0.16)).add(varying(lamps.positionM.xz.mul(0.037))),
   ).r;
   const aside = corner.x.div(reach.mul(0.5).add(0.5));
   const profile = exp(aside.pow2().mul(-5))
     .mul(smoothstep(0, 0.12, reach).mul(reach.oneMinus().pow2()))
     .mul(ripple.mul(2).pow2());
-  return createMesh(geometry, {
+  const mesh = createMesh(quads.geometry, {
     color: vec4(varying(lamps.color.mul(strength)).mul(profile.max(0)), 1),
     vertex: spriteCorner(env, lamps.positionM, offsetPt, lengthPt),
     layer: LAYER.lights,
     blend: 'add',
   });
+  mesh.onBeforeRender = () => quads.drawOnly(0, env.wetness.value > 0 ? quads.count : 0);
+  return mesh;
 }
 
 export function createAirfieldLights(env: Environment, lights: AirfieldLight[]): Mesh[] {
   const overPavement = lights.filter(({ xM, system }) => xM > -50 && system !== 'papi');
-  const lamps = airfieldLamps(env);
+  const quads = lightQuads(lights);
   return [
-    createLightSprites(env, lightGeometry(lights), lamps),
-    createWetStreaks(env, lightGeometry(overPavement), lamps),
+    createLightSprites(env, quads, airfieldLamps(env, quads)),
+    createWetStreaks(env, lightQuads(overPavement)),
   ];
 }

@@ -1,28 +1,32 @@
-import { attribute, normalGeometry, positionGeometry, varying, vec4 } from 'three/tsl';
-import { BoxGeometry, type Mesh } from 'three/webgpu';
+import { varying, vec4 } from 'three/tsl';
+import type { Mesh } from 'three/webgpu';
 import { airfieldFixtures } from '../../services/airport/fixtures';
 import type { AirfieldLight } from '../../services/airport/lights';
 import { airfieldElevationM } from '../../services/airport/runway';
+import { BOX_FACES, boxFaces } from './boxFaces';
 import type { Environment } from './Environment';
-import { createMesh, instanced, packed, toClip } from './materials';
+import { createMesh, toClip } from './materials';
+import { Quads } from './Quads';
 import { shadeSurface } from './surface';
 
 /** Masts, housings and huts: small things of a known size, by which a pilot judges height. */
 export function createFixtures(env: Environment, lights: AirfieldLight[]): Mesh {
-  const fixtures = airfieldFixtures(lights);
-  const geometry = instanced(new BoxGeometry().translate(0, 0.5, 0), {
-    foot: packed(fixtures, ({ xM, yM, baseM }) => [yM, airfieldElevationM(xM) + baseM, -xM, 0]),
-    size: packed(fixtures, ({ sizeM: [along, across, up] }) => [across, up, along, 0]),
-    paint: packed(fixtures, ({ albedo }) => [...albedo, 0]),
-  });
-  const [foot, size, paint] = ['foot', 'size', 'paint'].map(
-    (name) => attribute<'vec4'>(name, 'vec4').xyz,
+  const quads = Quads.of(
+    airfieldFixtures(lights),
+    ({ xM, yM, baseM, sizeM: [alongM, acrossM, upM], albedo }) => [
+      [yM, airfieldElevationM(xM) + baseM + upM / 2, -xM, 0],
+      [acrossM / 2, upM / 2, alongM / 2, 0],
+      [...albedo, 0],
+    ],
+    BOX_FACES,
   );
-  const positionM = foot.add(positionGeometry.mul(size));
+  const [centreM, halfM, paint] = quads.groups.map((group) => group.xyz);
+  const { corner, normal } = boxFaces(quads, env.eyeM.sub(centreM));
+  const positionM = centreM.add(corner.mul(halfM));
   const color = shadeSurface(env, {
     albedo: varying(paint),
-    normal: varying(normalGeometry),
+    normal: varying(normal),
     positionM: varying(positionM),
   });
-  return createMesh(geometry, { color: vec4(color, 1), vertex: toClip(positionM) });
+  return createMesh(quads.geometry, { color: vec4(color, 1), vertex: toClip(positionM) });
 }

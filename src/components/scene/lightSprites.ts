@@ -1,23 +1,11 @@
-import {
-  attribute,
-  exp,
-  float,
-  max,
-  mix,
-  positionGeometry,
-  smoothstep,
-  step,
-  varying,
-  vec2,
-  vec3,
-  vec4,
-} from 'three/tsl';
-import type { InstancedBufferGeometry, Mesh } from 'three/webgpu';
+import { exp, float, max, mix, smoothstep, step, varying, vec2, vec3, vec4 } from 'three/tsl';
+import type { Mesh } from 'three/webgpu';
 import type { Environment, Float, Vec2, Vec3, Vec4 } from './Environment';
 import { opticalDepth, rayTo } from './extinction';
-import { createMesh, instancedQuads, LAYER, toClip } from './materials';
+import { createMesh, LAYER, toClip } from './materials';
+import type { Quads } from './Quads';
 
-/** One lamp for each instance of a geometry from `instancedQuads`. */
+/** One lamp for each square of a batch. */
 export interface Lamps {
   positionM: Vec3;
   /** Toward the eye. */
@@ -81,11 +69,7 @@ export function spriteCorner(
 }
 
 /** Point lights as a sharp core in a halo that grows with fog. An unseen light draws nothing. */
-export function createLightSprites(
-  env: Environment,
-  geometry: InstancedBufferGeometry,
-  lamps: Lamps,
-): Mesh {
+export function createLightSprites(env: Environment, quads: Quads, lamps: Lamps): Mesh {
   const { ray, fogginess, seen, gate, justSeen, peak } = appearance(env, lamps);
   const decades = seen
     .log2()
@@ -116,9 +100,9 @@ export function createLightSprites(
     .mul(lamps.halo.mul(lamps.emphasis).min(4).mul(gate));
 
   const radiusPt = max(haloPt, steadySigmaPt.mul(3.3)).mul(step(1e-4, gate));
-  const offsetPt = positionGeometry.xy.mul(radiusPt);
+  const offsetPt = quads.corner.mul(radiusPt);
 
-  const corner = varying(positionGeometry.xy);
+  const corner = varying(quads.corner);
   const shape = varying(vec3(corePeak, haloPeak, radiusPt.div(steadySigmaPt).pow2().mul(-0.5)));
   const radiusSquared = corner.dot(corner);
   const core = exp(radiusSquared.mul(shape.z)).mul(shape.x);
@@ -127,31 +111,10 @@ export function createLightSprites(
   const color = varying(lamps.color);
   // A real lamp outshines the daylight around it. Here its core displaces some, to keep its hue.
   const displaced = color.oneMinus().mul(core.min(1).mul(env.backgroundShare).mul(0.5));
-  return createMesh(geometry, {
+  return createMesh(quads.geometry, {
     color: vec4(color.mul(core.add(halo)).sub(displaced).mul(fadeToRim), 1),
     vertex: spriteCorner(env, lamps.positionM, offsetPt, radiusPt),
     layer: LAYER.lights,
     blend: 'add',
-  });
-}
-
-/**
- * Lamps that shine all round and come on at dusk. Each has four numbers in `places` (its scene
- * position, then its candela) and four in `colors` (red, green, blue, then its share of a halo).
- */
-export function createCityLights(
-  env: Environment,
-  places: Float32Array,
-  colors: Float32Array,
-): Mesh {
-  const place = attribute<'vec4'>('place', 'vec4');
-  const tint = attribute<'vec4'>('tint', 'vec4');
-  return createLightSprites(env, instancedQuads({ place: places, tint: colors }), {
-    positionM: place.xyz,
-    candela: place.w.mul(env.cityLights),
-    color: tint.rgb,
-    emphasis: float(1),
-    halo: tint.a,
-    crowd: float(1),
   });
 }

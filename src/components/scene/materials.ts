@@ -2,11 +2,8 @@ import { cameraProjectionMatrix, cameraViewMatrix, vec4 } from 'three/tsl';
 import {
   AdditiveBlending,
   DoubleSide,
-  InstancedBufferAttribute,
-  InstancedBufferGeometry,
   Mesh,
   NodeMaterial,
-  PlaneGeometry,
   type BufferGeometry,
 } from 'three/webgpu';
 import type { Vec3, Vec4 } from './Environment';
@@ -44,24 +41,3 @@ export function createMesh(geometry: BufferGeometry, drawing: Drawing): Mesh {
   mesh.matrixAutoUpdate = false;
   return mesh;
 }
-
-type Instances = Record<string, Float32Array>;
-
-/** Copies of a shape. Every attribute holds four numbers an instance. */
-export function instanced(shape: BufferGeometry, attributes: Instances): InstancedBufferGeometry {
-  const geometry = new InstancedBufferGeometry();
-  geometry.setIndex(shape.index);
-  geometry.attributes = shape.attributes;
-  for (const [name, values] of Object.entries(attributes)) {
-    geometry.setAttribute(name, new InstancedBufferAttribute(values, 4));
-    geometry.instanceCount = values.length / 4;
-  }
-  return geometry;
-}
-
-/** One square from -1 to 1 for each instance. */
-export const instancedQuads = (attributes: Instances): InstancedBufferGeometry =>
-  instanced(new PlaneGeometry(2, 2), attributes);
-
-export const packed = <Item>(items: Item[], fourNumbers: (item: Item) => number[]): Float32Array =>
-  new Float32Array(items.flatMap(fourNumbers));

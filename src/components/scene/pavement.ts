@@ -1,17 +1,4 @@
-import {
-  attribute,
-  exp,
-  float,
-  fwidth,
-  mix,
-  positionGeometry,
-  smoothstep,
-  texture,
-  varying,
-  vec2,
-  vec3,
-  vec4,
-} from 'three/tsl';
+import { exp, float, fwidth, mix, smoothstep, texture, varying, vec2, vec3, vec4 } from 'three/tsl';
 import type { Mesh } from 'three/webgpu';
 import { pavementStrips, type Finish } from '../../services/airport/pavement';
 import {
@@ -20,7 +7,8 @@ import {
   THRESHOLD_ELEVATION_M,
 } from '../../services/airport/runway';
 import type { Environment, Float, Vec2, Vec3 } from './Environment';
-import { createMesh, instancedQuads, LAYER, packed, toClip } from './materials';
+import { createMesh, LAYER, toClip } from './materials';
+import { Quads } from './Quads';
 import { shadeSurface } from './surface';
 
 /** Linear reflectance, then how strongly joints and patches show. */
@@ -92,17 +80,16 @@ function wornAlbedo(env: Environment, placeM: Vec2, albedo: Vec3, jointed: Float
  * much of a pixel it covers, so a marking stays crisp and steady however flat it is seen.
  */
 export function createPavement(env: Environment): Mesh {
-  const strips = pavementStrips();
-  const geometry = instancedQuads({
-    ends: packed(strips, ({ from, to }) => [...from, ...to]),
-    finish: packed(strips, ({ finish }) => FINISHES[finish]),
-    width: packed(strips, ({ widthM }) => [widthM, 0, 0, 0]),
-  });
-  const ends = attribute<'vec4'>('ends', 'vec4');
+  const quads = Quads.of(pavementStrips(), ({ from, to, finish, widthM }) => [
+    [...from, ...to],
+    FINISHES[finish],
+    [widthM, 0, 0, 0],
+  ]);
+  const [ends, stripFinish, width] = quads.groups;
   const axisM = ends.zw.sub(ends.xy);
   const along = axisM.normalize();
   const across = vec2(along.y.negate(), along.x);
-  const halfM = vec2(axisM.length(), attribute<'vec4'>('width', 'vec4').x).mul(0.5);
+  const halfM = vec2(axisM.length(), width.x).mul(0.5);
   const placeOf = (localM: Vec2) =>
     mix(ends.xy, ends.zw, 0.5).add(along.mul(localM.x)).add(across.mul(localM.y));
   const inScene = (placeM: Vec2) =>
@@ -113,18 +100,18 @@ export function createPavement(env: Environment): Mesh {
     );
 
   // Each quad grows by a pixel's footprint, so that a strip thinner than a pixel is not skipped.
-  const toCornerM = inScene(placeOf(positionGeometry.xy.mul(halfM))).sub(env.eyeM);
+  const toCornerM = inScene(placeOf(quads.corner.mul(halfM))).sub(env.eyeM);
   const heightM = env.eyeM.y.sub(inScene(vec2(env.eyeM.z.negate(), 0)).y).max(1);
   const pixelM = toCornerM.length().div(env.focalPt.mul(env.pixelsPerPt));
   const sight = vec2(toCornerM.z.negate(), toCornerM.x).div(heightM);
   const stretch = vec2(sight.dot(along), sight.dot(across)).abs().add(1);
-  const localM = positionGeometry.xy.mul(halfM.add(stretch.mul(pixelM).mul(0.6).min(150)));
+  const localM = quads.corner.mul(halfM.add(stretch.mul(pixelM).mul(0.6).min(150)));
   const cornerM = inScene(placeOf(localM));
 
   const at = varying(localM);
   const covered = coverage(at, varying(halfM), fwidth(at).max(1e-4));
   const positionM = varying(cornerM);
-  const finish = varying(attribute<'vec4'>('finish', 'vec4'));
+  const finish = varying(stripFinish);
   const placeM = vec2(positionM.z.negate(), positionM.x);
   const puddles = texture(env.noise, placeM.div(vec2(90, 30))).r;
   const color = shadeSurface(env, {
@@ -135,7 +122,7 @@ export function createPavement(env: Environment): Mesh {
 
   // Drawn a little toward the eye, it keeps its place on screen and never fights the ground.
   const lifted = mix(cornerM, env.eyeM, float(0.25).div(heightM).add(0.004));
-  return createMesh(geometry, {
+  return createMesh(quads.geometry, {
     color: vec4(color, covered.x.mul(covered.y)),
     vertex: toClip(lifted),
     layer: LAYER.pavement,

@@ -1,10 +1,8 @@
 import {
-  attribute,
   cos,
   exp,
   fwidth,
   mix,
-  positionGeometry,
   sin,
   smoothstep,
   step,
@@ -14,19 +12,14 @@ import {
   vec3,
   vec4,
 } from 'three/tsl';
-import {
-  DoubleSide,
-  Float32BufferAttribute,
-  InstancedBufferGeometry,
-  type Mesh,
-  type Texture,
-} from 'three/webgpu';
+import type { Mesh, Texture } from 'three/webgpu';
 import { FACADE_WINDOWS, RECORD_GROUPS } from '../../../services/airport/scenery/format';
+import { BOX_FACES, boxFaces } from '../boxFaces';
 import type { Environment, Float, Vec3 } from '../Environment';
 import { createMesh, toClip } from '../materials';
 import { shadeSurface } from '../surface';
 import { LAMPLIGHT_TINT } from './lamps';
-import { instancesFrom, linearColour, scenePositionM } from './records';
+import { linearColour, scenePositionM, Solids } from './Solids';
 
 const WINDOW_M = vec2(3.4, 3.3);
 const GLASS_ALBEDO = vec3(0.035, 0.045, 0.055);
@@ -34,28 +27,6 @@ const LIT_WINDOW_CD_M2 = vec3(1.9, 1.45, 0.95);
 const ROOF_GRAIN_M = 330;
 /** The share of the sunlight on the ground that comes back onto a wall. */
 const GROUND_BOUNCE = 0.16;
-
-/** The three faces that meet at the corner (1, 1, 1) of a cube. */
-function threeFaces(): InstancedBufferGeometry {
-  const square = [
-    [1, -1, -1],
-    [1, 1, -1],
-    [1, -1, 1],
-    [1, 1, 1],
-  ];
-  const onEachAxis = (corners: number[][]) =>
-    [0, 1, 2].flatMap((axis) =>
-      corners.flatMap((corner) => corner.map((_, i) => corner[(i + 3 - axis) % 3])),
-    );
-  const geometry = new InstancedBufferGeometry();
-  geometry.setIndex([0, 4, 8].flatMap((first) => [0, 1, 2, 2, 1, 3].map((i) => first + i)));
-  geometry.setAttribute('position', new Float32BufferAttribute(onEachAxis(square), 3));
-  geometry.setAttribute(
-    'face',
-    new Float32BufferAttribute(onEachAxis(square.map(() => [1, 0, 0])), 3),
-  );
-  return geometry;
-}
 
 /** From a box's own axes (right, up, back) to the scene's. */
 const turned = (local: Vec3, yawRad: Float): Vec3 =>
@@ -65,23 +36,21 @@ const turned = (local: Vec3, yawRad: Float): Vec3 =>
     local.x.mul(sin(yawRad)).add(local.z.mul(cos(yawRad))),
   );
 
-/** Buildings and vehicles. A box shows three faces at most, so three are drawn, turned to the eye. */
+/** Buildings and vehicles. */
 export function createBoxes(
   env: Environment,
   file: ArrayBuffer,
   pictures: { facades: Texture; grain: Texture },
 ): Mesh {
-  const geometry = threeFaces();
-  const [place, size, wall, roof] = instancesFrom(geometry, file, RECORD_GROUPS.boxes);
+  const solids = new Solids(file, RECORD_GROUPS.boxes, BOX_FACES);
+  const [place, size, wall, roof] = solids.groups;
   const yawRad = place.w.div(1000);
   const halfM = size.yzx.mul(0.05);
   const centreM = scenePositionM(place).add(vec3(0, halfM.y, 0));
-  const towardEye = step(vec3(0), turned(env.eyeM.sub(centreM), yawRad.negate()))
-    .mul(2)
-    .sub(1);
-  const localM = positionGeometry.mul(towardEye).mul(halfM);
+  const { corner, normal } = boxFaces(solids, turned(env.eyeM.sub(centreM), yawRad.negate()));
+  const localM = corner.mul(halfM);
   const cornerM = centreM.add(turned(localM, yawRad));
-  const face = attribute<'vec3'>('face', 'vec3');
+  const face = normal.abs();
 
   const seed = place.x.mul(7).add(place.y.mul(13)).mod(997);
   const aboveBaseM = localM.y.add(halfM.y);
@@ -124,15 +93,12 @@ export function createBoxes(
   const litWindows = LIT_WINDOW_CD_M2.mul(windows.g.mul(glazed).mul(env.cityLights));
   const color = shadeSurface(env, {
     albedo,
-    normal: mix(
-      vec3(0, 1, 0),
-      varying(turned(face.mul(towardEye), yawRad)),
-      isWall.max(0.45),
-    ).normalize(),
+    normal: mix(vec3(0, 1, 0), varying(turned(normal, yawRad)), isWall.max(0.45)).normalize(),
     positionM: varying(cornerM),
     glowCdM2: albedo.mul(nearbyLux).div(Math.PI).add(litWindows),
   });
-  const mesh = createMesh(geometry, { color: vec4(color, 1), vertex: toClip(cornerM) });
-  Object.assign(mesh.material, { side: DoubleSide });
-  return mesh;
+  return solids.drawnInSight(
+    env,
+    createMesh(solids.geometry, { color: vec4(color, 1), vertex: toClip(cornerM) }),
+  );
 }

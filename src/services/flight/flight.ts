@@ -48,8 +48,9 @@ export type Pose = ReturnType<typeof createPose>;
 
 const CALM: FlightConditions = { windDir: 0, windKt: 0, gustKt: 0, wetRunway: false };
 const EYE_ABOVE_ANTENNA_M = 1;
-/** A longer frame is a stall, and the time lost to it is dropped. */
+/** A longer frame is a stall, and its time is dropped, unless all of a device's frames are so slow. */
 const LONGEST_FRAME_S = 0.25;
+const SLOWEST_USUAL_FRAME_S = 1.5;
 /** The atmosphere, the wind profile and distant ground change slowly. */
 const STEPS_PER_REFRESH = 8;
 const NEAR_GROUND_M = 20;
@@ -81,6 +82,7 @@ export class Flight {
   private wind: Wind;
   private judge: LandingJudge;
   private unflownS = 0;
+  private usualFrameS = 0;
 
   /** Throws, saying why, if the aircraft cannot be trimmed at the start. */
   constructor(options: FlightOptions = {}) {
@@ -194,7 +196,9 @@ export class Flight {
 
   /** Flies the time that a frame took. */
   advance(wallS: number): void {
-    if (wallS > 0) this.unflownS += Math.min(wallS, LONGEST_FRAME_S);
+    if (!(wallS > 0)) return;
+    this.unflownS += Math.min(wallS, Math.max(LONGEST_FRAME_S, this.usualFrameS));
+    this.usualFrameS = lerp(this.usualFrameS, Math.min(wallS, SLOWEST_USUAL_FRAME_S), 0.125);
     while (this.unflownS >= STEP_S) {
       this.unflownS -= STEP_S;
       this.step();

@@ -23,6 +23,14 @@ describe('the loop', () => {
     expect(flight.state.timeS).toBeCloseTo(0.25 + 1 / 60, 2);
   });
 
+  it('keeps to the clock on a device that draws one frame a second', () => {
+    const flight = onFinal(5);
+    for (let frame = 0; frame < 40; frame++) flight.advance(1);
+    const fromS = flight.state.timeS;
+    for (const wallS of [1, 1, 30, 1]) flight.advance(wallS);
+    expect(flight.state.timeS - fromS).toBeCloseTo(4, 1);
+  });
+
   it('moves the eye evenly between steps, 1 m above the antenna', () => {
     const flight = onFinal(3);
     expect(flight.eyePose().altM - flight.state.altM).toBeCloseTo(1, 3);

@@ -28,10 +28,16 @@ export const encodeTerrain = (
 const picture = (pixels: Uint8ClampedArray, { columns, rows }: Grid) =>
   sharp(pixels, { raw: { width: columns, height: rows, channels: 4 } }).removeAlpha();
 
-export const encodeTile = async ({ tile, colour, mask }: TilePictures): Promise<File[]> => [
+/** Low quality drains the small patches of colour that photographs are made of. */
+export const WEBP_QUALITY = { generated: 68, baked: 92 };
+
+export const encodeTile = async (
+  { tile, colour, mask }: TilePictures,
+  quality: number,
+): Promise<File[]> => [
   [
     FILES.colour(tile.name),
-    await picture(colour, colourGrid(tile)).webp({ quality: 68, effort: 3 }).toBuffer(),
+    await picture(colour, colourGrid(tile)).webp({ quality, effort: 3 }).toBuffer(),
   ],
   // Lossy WebP halves the resolution of colour, which would smear the mask's channels together.
   [

@@ -1,6 +1,6 @@
 import { groundElevationOf } from '../../../src/services/airport/scenery/elevation';
 import { readScenery } from '../../../src/services/airport/scenery/readScenery';
-import { decodeTile, encodeTerrain, encodeTile } from '../encode';
+import { decodeTile, encodeTerrain, encodeTile, WEBP_QUALITY } from '../encode';
 import { generateScenery, LAYOUT_CREDIT } from '../generate/generateScenery';
 import { BUNDLED_SCENERY_DIR, readSceneryFolder } from '../sceneryFolder';
 import { buildTerrain } from '../terrain';
@@ -35,7 +35,7 @@ async function bakeRasters(dem: Raster[], imagery: Raster[], credits: string[], 
   for (const [index, each] of imagery.length > 0 ? pictures.entries() : []) {
     report(`Baking the ${each.tile.name} tile (${index + 1} of ${TILES.length})`);
     await bakeTile(each, (grid) => mosaic(imagery, grid, reflectance), finestPixelM);
-    for (const file of await encodeTile(each)) files.set(...file);
+    for (const file of await encodeTile(each, WEBP_QUALITY.baked)) files.set(...file);
   }
 
   report('Building the terrain');

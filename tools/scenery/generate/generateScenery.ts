@@ -1,5 +1,5 @@
 import { groundElevationOf } from '../../../src/services/airport/scenery/elevation';
-import { encodeSolids, encodeTerrain, encodeTile } from '../encode';
+import { encodeSolids, encodeTerrain, encodeTile, WEBP_QUALITY } from '../encode';
 import { generatedElevationM } from '../montreal/relief';
 import { buildTerrain } from '../terrain';
 import { REGION_TILE, TILES } from '../tiles';
@@ -33,7 +33,8 @@ export async function generateScenery(report: (step: string) => void): Promise<S
   const standing = new Set([...solids.boxes, ...solids.trees]);
   for (const tile of TILES) {
     report(`Painting the ${tile.name} tile`);
-    for (const file of await encodeTile(paintTile(plan, standing, tile))) files.set(...file);
+    for (const file of await encodeTile(paintTile(plan, standing, tile), WEBP_QUALITY.generated))
+      files.set(...file);
   }
   return files;
 }

@@ -1,27 +1,40 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
-import { aeroSlices } from './aeroSlices';
 import { aircraftChoice } from './aircraftChoice';
+import { airfoils } from './airfoils';
 import { conditions } from './conditions';
-import { linkSlices } from './linkSlices';
+import { engines } from './engines';
+import { entitlement } from './entitlement';
+import { jets } from './jets';
 import { notices } from './notices';
-import { proSlices } from './proSlices';
-import { propulsionSlices } from './propulsionSlices';
-import { scenarioSlices } from './scenarioSlices';
-import { scriptSlices } from './scriptSlices';
+import { padMapping } from './padMapping';
+import { portPermissions } from './portPermissions';
+import { propellers } from './propellers';
+import { scenarioRuns } from './scenarioRuns';
+import { scriptConsole } from './scriptConsole';
+import { scripts } from './scripts';
 import { settings } from './settings';
 import type { Stored } from './stored';
+import { linkStatus, udpHost } from './udpHost';
+import { wings } from './wings';
 
 const slices = [
   notices,
   aircraftChoice,
   conditions,
   settings,
-  ...scriptSlices,
-  ...aeroSlices,
-  ...propulsionSlices,
-  ...scenarioSlices,
-  ...proSlices,
-  ...linkSlices,
+  scripts,
+  portPermissions,
+  scriptConsole,
+  airfoils,
+  wings,
+  engines,
+  jets,
+  propellers,
+  scenarioRuns,
+  entitlement,
+  padMapping,
+  udpHost,
+  linkStatus,
 ] as const;
 
 const reducer = combineSlices(...slices);

@@ -1,3 +1,0 @@
-import { AboutScreen } from '../screens/settings/AboutScreen';
-
-export const cockpitRoutes = { About: { screen: AboutScreen, linking: 'settings/about' } };

@@ -1,4 +1,0 @@
-import { airfoils } from './airfoils';
-import { wings } from './wings';
-
-export const aeroSlices = [airfoils, wings] as const;

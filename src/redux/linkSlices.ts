@@ -1,3 +1,0 @@
-import { linkStatus, udpHost } from './udpHost';
-
-export const linkSlices = [udpHost, linkStatus] as const;

@@ -1,4 +1,0 @@
-import { entitlement } from './entitlement';
-import { padMapping } from './padMapping';
-
-export const proSlices = [entitlement, padMapping] as const;

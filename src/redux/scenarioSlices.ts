@@ -1,3 +1,0 @@
-import { scenarioRuns } from './scenarioRuns';
-
-export const scenarioSlices = [scenarioRuns] as const;

@@ -1,5 +1,0 @@
-import { portPermissions } from './portPermissions';
-import { scriptConsole } from './scriptConsole';
-import { scripts } from './scripts';
-
-export const scriptSlices = [scripts, portPermissions, scriptConsole] as const;

@@ -22,7 +22,7 @@ const NOT_REACHED = {
     HTMLCanvasElement HTMLImageElement HTMLVideoElement OffscreenCanvas VideoFrame ImageData
     XRRigidTransform XRWebGLBinding XRWebGLLayer`),
   // Highlighting a web page. The core defines Prism for the grammars.
-  prismjs: words('document Worker WorkerGlobalScope Prism'),
+  prismjs: words('document Element Worker WorkerGlobalScope Prism'),
   // CSS and SVG transforms.
   'd3-interpolate': words('document DOMMatrix WebKitCSSMatrix'),
 };

@@ -16,10 +16,10 @@ declare global {
 }
 
 /**
- * For Playwright's `addInitScript`, so it refers to nothing outside itself. In a `dryRun` the
- * draws are recorded but not run, and the app sees a sixtieth of a second pass in each frame.
+ * For Playwright's `addInitScript`, so it refers to nothing outside itself. With `dryFrameMs`,
+ * WebGPU's draws are recorded but not run, and the app sees that much time pass in each frame.
  */
-export function installProbe(dryRun = false): void {
+export function installProbe(dryFrameMs?: number): void {
   const counts: Probe = (globalThis.probe = {
     gpuCreated: 0,
     gpuDestroyed: 0,
@@ -60,7 +60,7 @@ export function installProbe(dryRun = false): void {
     }
   }
 
-  if (dryRun) GPUQueue.prototype.submit = () => undefined;
+  if (dryFrameMs) GPUQueue.prototype.submit = () => undefined;
 
   const reactDevTools = {
     supportsFiber: true,
@@ -78,7 +78,7 @@ export function installProbe(dryRun = false): void {
       if (nowMs !== lastMs) frames++;
       lastMs = nowMs;
       const [drawsBefore, startMs] = [counts.drawCalls, performance.now()];
-      callback(dryRun ? (frames * 1000) / 60 : nowMs);
+      callback(dryFrameMs ? frames * dryFrameMs : nowMs);
       if (counts.drawCalls > drawsBefore) counts.frameMs.push(performance.now() - startMs);
     });
 }

@@ -1,14 +1,10 @@
 import { expect, test } from '@playwright/test';
 import { nacaOutline } from '../../src/services/labs/airfoil/naca';
+import { button, tap } from './support/buttons';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const words = (page, text) => page.getByText(text).filter({ visible: true });
 const chart = (page, name) => page.getByRole('img', { name });
-
-async function tap(page, ...names) {
-  for (const name of names) await button(page, name).click();
-}
 
 async function importFile(page, text) {
   const chooser = page.waitForEvent('filechooser');

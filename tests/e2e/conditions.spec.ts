@@ -2,12 +2,13 @@ import { expect, test } from '@playwright/test';
 import { viewGeometryFor } from '../../src/components/scene/viewGeometry';
 import { chromiumOptions } from '../../tools/chromium';
 import { installProbe } from '../../tools/probe';
+import { withoutView } from './support/cockpit';
 import { lampColor, readPicture } from './support/picture';
+import { button } from './support/buttons';
 
 const VIEW = viewGeometryFor({ width: 844, height: 390 });
 const CENTRE_PT = VIEW.widthPt / 2;
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const screenshot = async (page) => readPicture(await page.screenshot());
 const range = (from, to) => Array.from({ length: Math.floor(to - from) }, (_, i) => from + i);
 
@@ -92,9 +93,7 @@ for (const backend of ['webgpu', 'webgl2']) {
 }
 
 test('a device without a GPU is told so, and keeps its instruments', async ({ page }) => {
-  await page.addInitScript(() => {
-    HTMLCanvasElement.prototype.getContext = () => null;
-  });
+  await withoutView(page);
   await page.goto('/fly');
   await expect(page.getByText('This device has no WebGPU')).toBeVisible();
   await button(page, 'Demo').click();

@@ -1,10 +1,9 @@
 import { expect, test } from '@playwright/test';
 import { buyPro } from './support/pro';
+import { button } from './support/buttons';
 
 const RIGHT_STICK_X = 2;
 const SELECT = 8;
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 /** Chromium has no virtual pad, so one stands behind `navigator.getGamepads`. */
 test.beforeEach(({ page }) =>

@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
-import { centreOf, expectLit, key, pad, reading, withoutView } from './support/cockpit';
+import { centreOf, expectLit, pad, reading, withoutView } from './support/cockpit';
+import { button } from './support/buttons';
 
 test.beforeEach(({ page }) => withoutView(page));
 
@@ -42,7 +43,7 @@ test.describe('by touch', () => {
     await touch('touchMove', fingers);
     await expect(page.getByTestId('throttleRight')).toHaveText('100%');
 
-    const fourth = { id: 3, ...(await centreOf(key(page, 'Gear'))) };
+    const fourth = { id: 3, ...(await centreOf(button(page, 'Gear'))) };
     await touch('touchStart', [...fingers, fourth]);
     await touch('touchEnd', [fourth]);
     await expectLit(page, 'Gear', false);
@@ -60,14 +61,14 @@ test('with a mouse: unlinked throttles, flaps, trim and brakes', async ({ page }
   await page.goto('/fly?nm=10&mode=hand');
   await pad(page, 'Left throttle').click({ position: { x: 22, y: 4 } });
   await expect(page.getByTestId('throttleRight')).toHaveText('100%');
-  await key(page, 'Link throttles').click();
+  await button(page, 'Link throttles').click();
   await pad(page, 'Right throttle').click({ position: { x: 22, y: 68 } });
   await expect(page.getByTestId('throttleRight')).toHaveText('50%');
   await expect(page.getByTestId('throttleLeft')).toHaveText('100%');
 
   await pad(page, 'Flaps').click();
   await expect(page.getByTestId('flaps')).toHaveText('15°');
-  await key(page, 'Brakes').click();
+  await button(page, 'Brakes').click();
   await expectLit(page, 'Brakes');
 
   const before = await centreOf(page.getByTestId('trim-mark'));
@@ -96,6 +97,6 @@ test('the levers follow the autopilot', async ({ page }) => {
 
 test('the keys answer a keyboard', async ({ page }) => {
   await page.goto('/fly');
-  await key(page, 'Night').press('Enter');
+  await button(page, 'Night').press('Enter');
   await expectLit(page, 'Night');
 });

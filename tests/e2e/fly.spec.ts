@@ -1,14 +1,8 @@
 import { expect, test } from '@playwright/test';
-import {
-  centreOf,
-  expectLit,
-  framesPass,
-  key,
-  pad,
-  reading,
-  savedText,
-  withoutView,
-} from './support/cockpit';
+import { installProbe } from '../../tools/probe';
+import { centreOf, expectLit, framesPass, pad, reading, withoutView } from './support/cockpit';
+import { button } from './support/buttons';
+import { untilStored } from './support/stored';
 
 test('a newcomer is pointed to Demo, which sets the view moving', async ({ page }) => {
   const errors = [];
@@ -21,7 +15,7 @@ test('a newcomer is pointed to Demo, which sets the view moving', async ({ page 
   await expect(view).toHaveText('');
   const runway = () => page.screenshot({ clip: { x: 220, y: 110, width: 200, height: 120 } });
   const before = await runway();
-  await key(page, 'Demo').click();
+  await button(page, 'Demo').click();
   await expect(page.getByTestId('dme')).toHaveText(/^2/, { timeout: 90_000 });
   expect((await runway()).equals(before)).toBe(false);
   expect(errors).toEqual([]);
@@ -38,16 +32,16 @@ test.describe('on instruments alone', () => {
       window.requestAnimationFrame = (callback) => request((nowMs) => callback(5 * nowMs));
     });
     await page.goto('/');
-    await key(page, 'CAT II fog').click();
+    await button(page, 'CAT II fog').click();
     await expect(page.getByText('RVR 350 m')).toBeVisible();
-    await key(page, 'Demo').click();
+    await button(page, 'Demo').click();
     const card = page.getByRole('dialog', { name: 'Landing summary' });
     await expect(card).toContainText('Landed on 24R', { timeout: 180_000 });
     await expect(card).toContainText(
       /Sink rate\d+ fpm.*threshold\d+ ft past.*offset.*height\d+ ftBounces0/,
     );
     await expect(page.getByTestId('autopilot-modes')).toContainText('ROLLOUT');
-    await key(page, 'Retry').click();
+    await button(page, 'Retry').click();
     await expect(card).toBeHidden();
     await expectLit(page, 'Demo');
   });
@@ -58,18 +52,18 @@ test.describe('on instruments alone', () => {
     await page.mouse.down();
     await expect(page.getByRole('heading', { name: 'Crash' })).toBeVisible();
     await page.mouse.up();
-    await key(page, 'Home').click();
-    await expect(key(page, 'Settings')).toBeInViewport();
+    await button(page, 'Home').click();
+    await expect(button(page, 'Settings')).toBeInViewport();
     await expect(page.getByTestId('dme')).toHaveText('3.0 NM');
   });
 
   test('the last of rapid taps wins, disturbs nothing and survives a restart', async ({ page }) => {
     await page.goto('/fly?nm=2&paused=true');
-    for (const name of ['Night', 'CAT II fog', 'Day', 'Dusk']) await key(page, name).click();
+    for (const name of ['Night', 'CAT II fog', 'Day', 'Dusk']) await button(page, name).click();
     await expectLit(page, 'Dusk');
     await expectLit(page, 'Day', false);
     await expect(page.getByTestId('dme')).toHaveText('2.0 NM');
-    await expect.poll(() => savedText(page)).toContain('"timeOfDay":1005');
+    await untilStored(page, '"timeOfDay":1005');
     await page.reload();
     await expectLit(page, 'Dusk');
   });
@@ -79,10 +73,10 @@ test.describe('on instruments alone', () => {
   }) => {
     await page.goto('/fly?nm=5&mode=autopilot');
     await expect(page.getByTestId('dme')).toHaveText(/^4/);
-    for (const name of ['Menu', 'Settings']) await key(page, name).click();
+    for (const name of ['Menu', 'Settings']) await button(page, name).click();
     const altitude = await page.getByTestId('altitude').textContent();
     await page.getByRole('button', { name: 'Menu' }).click();
-    await key(page, 'Fly').click();
+    await button(page, 'Fly').click();
     await expectLit(page, 'Pause');
     await framesPass(page, 120);
     await expect(page.getByTestId('altitude')).toHaveText(altitude);
@@ -117,20 +111,16 @@ test.describe('on instruments alone', () => {
   });
 
   test('frames cause no React render', async ({ page }) => {
-    await page.addInitScript(() => {
-      window.commits = 0;
-      window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
-        supportsFiber: true,
-        inject: () => 1,
-        onCommitFiberRoot: () => window.commits++,
-      };
-    });
+    await page.addInitScript(installProbe);
     await page.goto('/fly?nm=5&mode=autopilot&hud=true');
     await expect(page.getByTestId('dme')).toHaveText(/^4/);
-    const [commits, altitude] = [await page.evaluate('commits'), await reading(page, 'altitude')];
+    const [commits, altitude] = [
+      await page.evaluate('probe.reactCommits'),
+      await reading(page, 'altitude'),
+    ];
     await expect.poll(() => reading(page, 'altitude')).toBeLessThan(altitude - 10);
     expect(commits).toBeGreaterThan(0);
-    expect(await page.evaluate('commits')).toBe(commits);
+    expect(await page.evaluate('probe.reactCommits')).toBe(commits);
   });
 
   const NAMES = [
@@ -171,10 +161,10 @@ test.describe('on instruments alone', () => {
       });
       await page.goto('/fly');
       await expect
-        .poll(async () => (await key(page, 'Menu').boundingBox()).x)
+        .poll(async () => (await button(page, 'Menu').boundingBox()).x)
         .toBeGreaterThan(side);
       const controls = [
-        ...NAMES.map((name) => key(page, name)),
+        ...NAMES.map((name) => button(page, name)),
         ...PADS.map((name) => pad(page, name)),
       ];
       const boxes = await Promise.all(controls.map((control) => control.boundingBox()));

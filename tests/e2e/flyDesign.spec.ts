@@ -1,8 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 import { buyPro } from './support/pro';
 import { untilStored } from './support/stored';
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+import { button } from './support/buttons';
 
 async function save(page: Page, key: string) {
   await button(page, 'Save').click();

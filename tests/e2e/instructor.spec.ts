@@ -2,16 +2,9 @@ import { expect, test } from '@playwright/test';
 import { viewGeometryFor } from '../../src/components/scene/viewGeometry';
 import { Flight } from '../../src/services/flight/flight';
 import { LIGHT_SYSTEMS } from '../../src/services/weather/conditions';
-import {
-  centreOf,
-  expectLit,
-  framesPass,
-  hud,
-  key,
-  reading,
-  savedText,
-  withoutView,
-} from './support/cockpit';
+import { centreOf, expectLit, framesPass, hud, reading, withoutView } from './support/cockpit';
+import { button } from './support/buttons';
+import { untilStored } from './support/stored';
 
 test.beforeEach(({ page }) => withoutView(page));
 
@@ -30,12 +23,12 @@ async function slide(page, name, end) {
 test('acceptance 8: the HUD button shows the HUD, then the H key hides it', async ({ page }) => {
   await page.goto('/fly');
   await expectLit(page, 'HUD', false);
-  await key(page, 'HUD').click();
+  await button(page, 'HUD').click();
   await expect(hud(page)).toBeVisible();
   await page.keyboard.press('h');
   await expect(hud(page)).toBeHidden();
 
-  await key(page, 'Instructor').click();
+  await button(page, 'Instructor').click();
   await toggle(page, 'Head-up display').click();
   await expect(hud(page)).toBeVisible();
   await expectLit(page, 'HUD');
@@ -75,7 +68,7 @@ test('each slider reaches both ends of its range, and the storm still flies', as
   const errors = [];
   page.on('pageerror', (error) => errors.push(error.message));
   await page.goto('/fly?nm=10&mode=autopilot&hud=true');
-  await key(page, 'Instructor').click();
+  await button(page, 'Instructor').click();
   for (const [name, ...ends] of [
     ['Time of day', ['min', '00:00'], ['max', '23:59']],
     ['Visibility', ['max', '10 km or more'], ['min', '50 m']],
@@ -91,7 +84,7 @@ test('each slider reaches both ends of its range, and the storm still flies', as
   await expectLit(page, 'Day', false);
   await expect(toggle(page, 'Ground fog')).toBeChecked();
 
-  await key(page, '5 NM').click();
+  await button(page, '5 NM').click();
   await expect.poll(() => reading(page, 'dme')).toBeLessThan(5);
   expect(await page.locator('#root').innerHTML()).not.toMatch(/NaN|Infinity/);
   expect(errors).toEqual([]);
@@ -99,27 +92,27 @@ test('each slider reaches both ends of its range, and the storm still flies', as
 
 test('the switches change the conditions, and a preset leaves them alone', async ({ page }) => {
   await page.goto('/fly?conditions=cat2');
-  await key(page, 'Instructor').click();
-  await key(page, '1').click();
+  await button(page, 'Instructor').click();
+  await button(page, '1').click();
   await expectLit(page, 'CAT II fog', false);
   await expect(page.getByText('RVR 350 m')).toBeHidden();
-  await key(page, 'Heavy').click();
+  await button(page, 'Heavy').click();
   await toggle(page, 'Wet runway').click();
   for (const failure of await page.getByRole('switch', { name: /failed$/ }).all())
     await failure.click();
-  await key(page, 'Night').click();
-  await expect.poll(() => savedText(page)).toContain('"timeOfDay":1320');
-  expect(await savedText(page)).toContain('"rain":3,"wetRunway":true');
-  expect(await savedText(page)).toContain(JSON.stringify(LIGHT_SYSTEMS));
+  await button(page, 'Night').click();
+  await untilStored(page, '"timeOfDay":1320');
+  await untilStored(page, '"rain":3,"wetRunway":true');
+  await untilStored(page, JSON.stringify(LIGHT_SYSTEMS));
 });
 
 test('Settings: metric units reach the cockpit, and the HUD default holds at the next launch', async ({
   page,
 }) => {
   await page.goto('/settings');
-  await key(page, 'Metric').click();
+  await button(page, 'Metric').click();
   await toggle(page, 'Start with the HUD on').click();
-  await expect.poll(() => savedText(page)).toContain('"hudDefault":true');
+  await untilStored(page, '"hudDefault":true');
   await page.goto('/fly');
   await expect(hud(page)).toBeVisible();
   await expect(page.getByTestId('airspeed')).toHaveText('172');
@@ -128,7 +121,7 @@ test('Settings: metric units reach the cockpit, and the HUD default holds at the
 
 test('the H key does nothing on another screen, and About has its notices', async ({ page }) => {
   await page.goto('/fly');
-  for (const name of ['Menu', 'Settings', 'About']) await key(page, name).click();
+  for (const name of ['Menu', 'Settings', 'About']) await button(page, name).click();
   await expect(page.getByText('The real runway 24R at Montreal-Trudeau is CAT I')).toBeVisible();
   await expect(page.getByText('engineering estimates, not certified data')).toBeVisible();
   await expect(page.getByText(/^In use: /)).toBeVisible();

@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { buyPro } from './support/pro';
+import { tap } from './support/buttons';
 
-const tap = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const heading = (page, name) => page.getByRole('heading', { name, exact: true }).first();
 
 test('acceptance 11: a free user taps UDP host, meets the paywall, and a test purchase unlocks it', async ({

@@ -1,9 +1,9 @@
 import { expect, test, type Page } from '@playwright/test';
 import { untilStored } from './support/stored';
+import { button } from './support/buttons';
 
 test.use({ viewport: { width: 390, height: 844 } });
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const chart = (page: Page, name: string) => page.getByRole('img', { name, exact: true });
 

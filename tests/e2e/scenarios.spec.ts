@@ -1,8 +1,8 @@
 import { expect, test } from '@playwright/test';
+import { button } from './support/buttons';
 
 test.use({ viewport: { width: 390, height: 844 } });
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const savedRuns = (page) => page.getByRole('button', { name: /^(?!Delete).* run(: \w+)?$/ });
 
 async function run(page, scenario, aircraft?) {

@@ -1,9 +1,10 @@
 import { expect, test } from '@playwright/test';
+import { button } from './support/buttons';
+import { untilStored } from './support/stored';
 
 // The smallest view draws fastest, and these flights run in real time.
 test.use({ viewport: { width: 568, height: 320 } });
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const editor = (page) => page.getByRole('textbox', { name: 'Script source' });
 const messages = (page) => page.getByRole('log', { name: 'Script messages' });
 const dmeNm = async (page) => parseFloat(await page.getByTestId('dme').innerText());
@@ -17,20 +18,6 @@ async function write(page, source) {
 async function expectFlying(page) {
   await expect.poll(() => dmeNm(page), { timeout: 120_000 }).toBeLessThan(10);
   await expect(button(page, 'Retry')).toBeHidden();
-}
-
-/** Waits until a reload would find this text in a saved script. */
-async function untilSaved(page, text) {
-  const records = () =>
-    new Promise<string>((resolve) => {
-      const opening = indexedDB.open('flight-sim-scripts');
-      opening.onsuccess = () => {
-        const [name] = opening.result.objectStoreNames;
-        const all = opening.result.transaction(name).objectStore(name).getAll();
-        all.onsuccess = () => resolve(all.result.join());
-      };
-    });
-  await expect.poll(() => page.evaluate(records)).toContain(text);
 }
 
 test('acceptance 1: My Scripts is empty at first, and the examples are read-only', async ({
@@ -143,7 +130,7 @@ test('a script saves itself, and can be renamed and deleted', async ({ page }) =
   await button(page, 'Rename New script').click();
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
   await button(page, 'Rename').click();
-  await untilSaved(page, '../a');
+  await untilStored(page, '../a');
 
   await page.reload();
   await button(page, name).click();

@@ -1,11 +1,11 @@
 import { expect, type Page } from '@playwright/test';
+import { button } from './buttons';
 
-export const key = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 export const pad = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
 export const hud = (page: Page) => page.getByRole('img', { name: 'Head-up display' });
 
 export const expectLit = (page: Page, name: string, lit = true) =>
-  expect(key(page, name)).toHaveAttribute('aria-selected', String(lit));
+  expect(button(page, name)).toHaveAttribute('aria-selected', String(lit));
 
 /** The first number in an instrument's text. */
 export const reading = async (page: Page, id: string) =>
@@ -21,18 +21,6 @@ export const withoutView = (page: Page) =>
   page.addInitScript(() => {
     delete Navigator.prototype.gpu;
     HTMLCanvasElement.prototype.getContext = () => null;
-  });
-
-/** The text of every record that has been written to the device. */
-export const savedText = (page: Page) =>
-  page.evaluate(async () => {
-    const result = (request) =>
-      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const database = await result(indexedDB.open('flight-sim'));
-    const [store] = database.objectStoreNames;
-    const records = await result(database.transaction(store).objectStore(store).getAll());
-    database.close();
-    return records.join();
   });
 
 /** Waits for frames, to show that something does not happen. */

@@ -1,20 +1,19 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
-function storedKeys(): Promise<string[]> {
-  return new Promise((resolve) => {
-    const opening = indexedDB.open('flight-sim');
-    opening.onsuccess = () => {
-      const database = opening.result;
-      const [name] = database.objectStoreNames;
-      const listing = database.transaction(name).objectStore(name).getAllKeys();
-      listing.onsuccess = () => resolve(listing.result.map(String));
-    };
-  });
+async function storedText() {
+  const result = (request) =>
+    new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+  const found = [];
+  for (const { name } of await indexedDB.databases()) {
+    const database = await result(indexedDB.open(name));
+    const [storeName] = database.objectStoreNames;
+    const store = database.transaction(storeName).objectStore(storeName);
+    found.push(await Promise.all([result(store.getAllKeys()), result(store.getAll())]));
+    database.close();
+  }
+  return found.join();
 }
 
-/** Waits until a reload would find a record whose key starts so, such as `wings/`. */
-export async function untilStored(page: Page, keyStart: string) {
-  const isStored = async () =>
-    (await page.evaluate(storedKeys)).some((key) => key.startsWith(keyStart));
-  await expect.poll(isStored).toBe(true);
-}
+/** Waits until a reload would find this text in a saved record, or in its key. */
+export const untilStored = (page, text) =>
+  expect.poll(() => page.evaluate(storedText)).toContain(text);

@@ -1,4 +1,3 @@
-const { realpathSync } = require('node:fs');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
 const defaults = getDefaultConfig(__dirname);
@@ -7,8 +6,6 @@ const defaults = getDefaultConfig(__dirname);
 const requestFor = (name) => (name === 'three' ? 'three/webgpu' : name.replace(/\?raw$/, ''));
 
 module.exports = mergeConfig(defaults, {
-  // Metro sees nothing outside these folders, and node_modules may be a link.
-  watchFolders: [realpathSync(`${__dirname}/node_modules`)],
   resolver: {
     sourceExts: [...defaults.resolver.sourceExts, 'lua'],
     resolveRequest: (context, name, platform) =>

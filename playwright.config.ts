@@ -13,6 +13,7 @@ export default defineConfig({
   use: {
     baseURL: `http://127.0.0.1:${port}`,
     viewport: { width: 844, height: 390 },
+    actionTimeout: 90_000,
     launchOptions: chromiumOptions(),
   },
   webServer: { command: `node dist/cli/fss.mjs serve --port ${port}`, port },

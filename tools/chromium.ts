@@ -21,16 +21,7 @@ const BACKEND_FLAGS = {
     '--use-webgpu-adapter=swiftshader',
     '--use-angle=swiftshader',
   ],
-  // Mesa's lavapipe, where VK_ICD_FILENAMES names it, draws four times faster than SwiftShader.
-  webgl2: process.env.VK_ICD_FILENAMES
-    ? [
-        '--enable-features=Vulkan',
-        '--use-vulkan=native',
-        '--use-angle=vulkan',
-        '--ignore-gpu-blocklist',
-        '--disable-vulkan-surface',
-      ]
-    : [],
+  webgl2: [],
 };
 
 export type Backend = keyof typeof BACKEND_FLAGS;

@@ -194,8 +194,9 @@ for (const backend of ['webgpu', 'webgl2']) {
       expect(glowRed).toBeGreaterThan(glowBlue + 60);
 
       const hazy = await look(eye, { ...PRESETS.day, visibilityM: 300 });
-      expect(Math.abs(hazy.greyAt(800, 135) - hazy.greyAt(800, 143))).toBeLessThan(4);
-      expect(Math.abs(day.greyAt(800, 125) - day.greyAt(800, 143))).toBeGreaterThan(30);
+      const skyOverGrass = ({ greyAt }) => Math.abs(greyAt(560, 130) - greyAt(560, 143));
+      expect(skyOverGrass(hazy)).toBeLessThan(4);
+      expect(skyOverGrass(day)).toBeGreaterThan(30);
 
       const wet = await look(eye, { ...PRESETS.day, wetRunway: true });
       expect(wet.greyAt(600, 325)).toBeLessThan(day.greyAt(600, 325) - 5);

@@ -14,7 +14,7 @@ export const DIAL_GAP_PT = 3;
 export const CONSOLE_GAP_PT = 2;
 
 /** Below this width the keys of the top bar need two rows and the dials a row of their own. */
-const LANDSCAPE_MIN_WIDTH_PT = 620;
+const LANDSCAPE_MIN_WIDTH_PT = 540;
 const TWO_DIAL_ROWS_MIN_HEIGHT_PT = 740;
 const TABLET_MIN_SIDE_PT = 600;
 const DIALS_IN_ONE_ROW = 5;

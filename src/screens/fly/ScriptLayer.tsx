@@ -18,12 +18,14 @@ const PRINT_SHOWN_MS = 6000;
 
 function LatestLines() {
   const lines = useAppSelector((state) => state.scriptConsole.lines);
-  const [faded, setFaded] = useState<typeof lines>();
+  const [faded, setFaded] = useState<typeof lines>([]);
   useEffect(() => {
     const timer = setTimeout(() => setFaded(lines), PRINT_SHOWN_MS);
     return () => clearTimeout(timer);
   }, [lines]);
-  const shown = lines.slice(-SHOWN_LINES).filter(({ kind }) => faded !== lines || kind !== 'print');
+  const shown = lines
+    .slice(-SHOWN_LINES)
+    .filter((line) => line.kind !== 'print' || !faded.includes(line));
   if (shown.length === 0) return null;
   return (
     <View role="log" aria-label="Script messages" style={styles.lines}>

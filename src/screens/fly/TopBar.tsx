@@ -14,6 +14,8 @@ const MODE_LABELS = { demo: 'Demo', autopilot: 'Autopilot', hand: 'Hand-fly' };
 const PRESET_LABELS = { day: 'Day', dusk: 'Dusk', night: 'Night', cat2: 'CAT II fog' };
 /** A narrower single row has room only for the instructor's icon. */
 const ROOMY_ROW_PT = 700;
+const FULL_WORDS_ROW_PT = 620;
+const SHORT_WORDS: Partial<Record<string, string>> = { autopilot: 'AP', hand: 'Hand', cat2: 'Fog' };
 
 export type Sheet = 'instructor' | 'aircraft';
 
@@ -34,7 +36,9 @@ export function TopBar({ status, actions, sheet, onSheet, cockpit }: Props) {
   const preset = activePreset(conditions);
   const rvrM = runwayVisualRangeM(conditions);
   const waiting = status.mode === undefined;
-  const cramped = oneRow && view.widthPt - insets.left - insets.right < ROOMY_ROW_PT;
+  const rowPt = view.widthPt - insets.left - insets.right;
+  const cramped = oneRow && rowPt < ROOMY_ROW_PT;
+  const shortWords = oneRow && rowPt < FULL_WORDS_ROW_PT ? SHORT_WORDS : {};
   const wide = !oneRow && styles.grow;
   return (
     <View style={[styles.bar, { top: insets.top, left: insets.left + 3, right: insets.right + 3 }]}>
@@ -49,6 +53,7 @@ export function TopBar({ status, actions, sheet, onSheet, cockpit }: Props) {
             <Key
               key={mode}
               label={MODE_LABELS[mode]}
+              text={shortWords[mode]}
               primary={waiting && mode === 'demo'}
               selected={status.mode === mode}
               onPress={() => actions.chooseMode(mode)}
@@ -68,6 +73,7 @@ export function TopBar({ status, actions, sheet, onSheet, cockpit }: Props) {
             <Key
               key={name}
               label={PRESET_LABELS[name]}
+              text={shortWords[name]}
               selected={preset === name}
               onPress={() => dispatch(presetChosen(name))}
               style={wide}

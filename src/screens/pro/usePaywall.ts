@@ -45,7 +45,7 @@ export function usePaywall() {
     [send],
   );
   // Holding a plan uses up its trial, so the offers change with it.
-  useFocusEffect(useCallback(loadPlans, [loadPlans, heldPlan]));
+  useFocusEffect(useCallback(() => loadPlans(), [loadPlans, heldPlan]));
 
   return {
     ...request,

@@ -37,6 +37,6 @@ function step(dt)
 end
 
 function draw()
-  local text = ("ALT HOLD %+.0f ft"):format(state.altFt - targetFt)
+  local text = ("ALT HOLD %+d ft"):format(math.floor(state.altFt - targetFt + 0.5))
   screen.text(0.02, 0.05, text, "green")
 end

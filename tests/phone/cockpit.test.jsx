@@ -24,7 +24,7 @@ async function openCockpit() {
     <Provider store={configureStore({ reducer: { settings: settings.reducer } })}>
       <GestureHandlerRootView>
         <FeedContext value={feed}>
-          <Hud view={view} clearTopPt={44} />
+          <Hud view={view} clearTopPt={44} coveredSidePt={layout.sidePt} />
           <InstrumentPanel layout={layout} />
           <Consoles flight={flight} layout={layout} insets={NO_INSETS} />
         </FeedContext>

@@ -25,6 +25,7 @@ import { Tape, TAPE_HALF_PT, TAPE_WIDTH_PT } from './Tape';
 const FLIGHT_PATH_VECTOR = `${circlePath(0, 0, 7)}M-6 3.5l-6 4.5h-10M6 3.5l6 4.5h10`;
 const BORESIGHT = 'M-16 0h8l4 5l4-5l4 5l4-5h8';
 const EDGE_PT = 20;
+const FIGURES_WIDTH_PT = 70;
 /** The bank and localizer scales have this much of the bottom of the view to themselves. */
 const SCALES_PT = 44;
 
@@ -38,7 +39,7 @@ function Figures({ topPt, lines }: { topPt: number; lines: Reading<string>[] }) 
     <LiveText
       key={i}
       text={text}
-      style={[textAt(0, topPt + (i + 0.5) * (LINE_PT + 1), 70), hudStyles.backed]}
+      style={[textAt(0, topPt + (i + 0.5) * (LINE_PT + 1), FIGURES_WIDTH_PT), hudStyles.backed]}
     />
   ));
 }
@@ -79,13 +80,16 @@ interface Props {
   view: ViewGeometry;
   /** The keys of the top bar cover the view down to here. */
   clearTopPt: number;
+  /** A console covers this much of each side. */
+  coveredSidePt: number;
 }
 
 /** Everything is placed from the boresight. */
-export const Hud = memo(function Hud({ view, clearTopPt }: Props) {
+export const Hud = memo(function Hud({ view, clearTopPt, coveredSidePt }: Props) {
   const { speed, altitude, verticalSpeed } = useUnits();
   const { speedTapeStep, altitudeTapeStep } = useScales();
-  const tapeXPt = clamp(view.widthPt * 0.22, 138, 230);
+  const roomPt = (view.widthPt - FIGURES_WIDTH_PT) / 2 - coveredSidePt;
+  const tapeXPt = Math.min(clamp(view.widthPt * 0.22, 138, 230), roomPt);
   const floorPt = view.heightPt - view.boresightYPt;
   const ceilingPt = clearTopPt - view.boresightYPt;
   const tapeYPt = Math.max(floorPt * 0.2, ceilingPt + TAPE_HALF_PT + LINE_PT + 4);

@@ -1,9 +1,9 @@
 import { useMemo, useState, type ComponentType } from 'react';
 import type { z } from 'zod';
 import { messageOf } from '../../utils/errors';
-import { Button } from '../ui/Button';
 import { ErrorText } from '../ui/layout';
 import { Text } from '../ui/Text';
+import { AnalyseButton } from './AnalyseButton';
 
 interface Props<Input, Result> {
   /** Picks the inputs out of the draft. */
@@ -27,13 +27,7 @@ export function Analysis<Input, Result>({ schema, draft, solve, Results }: Props
   }, [input, solve, Results]);
   const upToDate = current && JSON.stringify(current) === JSON.stringify(input);
   return (
-    <>
-      <Button
-        label="Analyse"
-        kind="primary"
-        disabled={!current}
-        onPress={() => setInput(current)}
-      />
+    <AnalyseButton disabled={!current} onAnalyse={() => setInput(current)}>
       {upToDate ? (
         results
       ) : (
@@ -43,6 +37,6 @@ export function Analysis<Input, Result>({ schema, draft, solve, Results }: Props
             : 'Correct the fields marked in red.'}
         </Text>
       )}
-    </>
+    </AnalyseButton>
   );
 }

@@ -1,15 +1,16 @@
 import { DrawerActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Button, type ButtonProps } from './Button';
+import { Button } from './Button';
+import { ScrollPage } from './ScrollPage';
 import { Text } from './Text';
-import { colors, CONTENT_MAX_WIDTH_PT, space } from './theme';
+import { colors, space } from './theme';
 
-export function MenuButton({ kind = 'bare' }: Pick<ButtonProps, 'kind'>) {
+function MenuButton() {
   const navigation = useNavigation();
   const open = () => navigation.dispatch(DrawerActions.openDrawer());
-  return <Button label="Menu" icon="menu" iconOnly kind={kind} onPress={open} />;
+  return <Button label="Menu" icon="menu" iconOnly kind="bare" onPress={open} />;
 }
 
 function BackButton() {
@@ -40,13 +41,7 @@ export function Screen({ title, inner, actions, fill, children }: PropsWithChild
         {actions}
       </View>
       <KeyboardAvoidingView behavior="padding" style={styles.grow}>
-        {fill ? (
-          children
-        ) : (
-          <ScrollView contentContainerStyle={pageStyle} keyboardShouldPersistTaps="handled">
-            {children}
-          </ScrollView>
-        )}
+        {fill ? children : <ScrollPage>{children}</ScrollPage>}
       </KeyboardAvoidingView>
     </SafeAreaView>
   );
@@ -63,14 +58,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.panel,
   },
   grow: { flex: 1 },
-  page: {
-    width: '100%',
-    maxWidth: CONTENT_MAX_WIDTH_PT,
-    alignSelf: 'center',
-    padding: space.l,
-    gap: space.l,
-  },
 });
-
-/** The column that a screen's content sits in. */
-export const pageStyle = styles.page;

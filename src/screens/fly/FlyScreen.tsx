@@ -69,7 +69,13 @@ export function FlyScreen({ route }: StaticScreenProps<FlyParams | undefined>) {
         </View>
         <Windscreen view={view} layout={layout} insets={insets} />
         <View style={[styles.overView, { height: view.heightPt }]}>
-          {conditions.hudOn && !ended && <Hud view={view} clearTopPt={keysBottomPt} />}
+          {conditions.hudOn && !ended && (
+            <Hud
+              view={view}
+              clearTopPt={keysBottomPt}
+              coveredSidePt={Math.max(sides.paddingLeft, sides.paddingRight)}
+            />
+          )}
           <ScriptLayer session={session} view={view} clearTopPt={keysBottomPt} />
         </View>
 

@@ -85,17 +85,18 @@ function AirfoilEditor({ id }: { id: string }) {
           <NumberField label="Step" unit="°" {...condition('stepDeg')} />
         </FieldGrid>
       </Section>
-      <AnalyseButton job={job} disabled={!valid} onAnalyse={analyse} />
-      {analysis && !draft.analysis && !job.running && (
-        <Text tone="muted">Cancelled. The points below are not saved with the airfoil.</Text>
-      )}
-      {analysis && (
-        <PolarResults
-          analysis={analysis}
-          stepDeg={draft.conditions.stepDeg}
-          finished={analysis === draft.analysis}
-        />
-      )}
+      <AnalyseButton job={job} disabled={!valid} onAnalyse={analyse}>
+        {analysis && !draft.analysis && !job.running && (
+          <Text tone="muted">Cancelled. The points below are not saved with the airfoil.</Text>
+        )}
+        {analysis && (
+          <PolarResults
+            analysis={analysis}
+            stepDeg={draft.conditions.stepDeg}
+            finished={analysis === draft.analysis}
+          />
+        )}
+      </AnalyseButton>
     </DesignFrame>
   );
 }

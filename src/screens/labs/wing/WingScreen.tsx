@@ -80,8 +80,9 @@ function WingEditor({ id }: { id: string }) {
         error={airfoil ? undefined : (form.error('airfoilId') ?? AIRFOIL_DELETED)}
         onChange={(airfoilId) => outdate({ airfoilId })}
       />
-      <AnalyseButton job={job} disabled={!airfoil || !planform} onAnalyse={analyse} />
-      {draft.results && <LiftResults results={draft.results} />}
+      <AnalyseButton job={job} disabled={!airfoil || !planform} onAnalyse={analyse}>
+        {draft.results && <LiftResults results={draft.results} />}
+      </AnalyseButton>
     </DesignFrame>
   );
 }

@@ -1,5 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
 import { buyPro, restorePro } from '../../redux/entitlement';
 import { useAppSelector, useAppStore } from '../../redux/hooks';
 import type { Plan, PlanOffer } from '../../services/billing/billing';
@@ -24,6 +24,7 @@ interface Request {
 /** The store's plans, and how the last request to it stands. */
 export function usePaywall() {
   const store = useAppStore();
+  const isFocused = useIsFocused();
   const heldPlan = useAppSelector((state) => state.entitlement.plan);
   const [offers, setOffers] = useState<PlanOffer[]>([]);
   const [request, setRequest] = useState<Request>({});
@@ -45,7 +46,9 @@ export function usePaywall() {
     [send],
   );
   // Holding a plan uses up its trial, so the offers change with it.
-  useFocusEffect(useCallback(() => loadPlans(), [loadPlans, heldPlan]));
+  useEffect(() => {
+    if (isFocused) loadPlans();
+  }, [isFocused, loadPlans, heldPlan]);
 
   return {
     ...request,

@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { fileURLToPath } from 'node:url';
 import type { Command } from 'commander';
@@ -13,6 +12,8 @@ export function addServeCommand(program: Command): void {
     .description('serve the built web app on loopback')
     .option('--port <n>', 'TCP port, or 0 for any free one', integerIn(0, 65535), 8080)
     .action(async ({ port }: { port: number }) => {
+      // Importing node:http loads WebAssembly on Node 22, which would stop every command under --jitless.
+      const { createServer } = await import('node:http');
       const { default: sirv } = await import('sirv');
       const webRoot = fileURLToPath(new URL(/* @vite-ignore */ '../web', import.meta.url));
       const server = createServer(sirv(webRoot, { single: true, dev: true, etag: true }));

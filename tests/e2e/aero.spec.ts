@@ -1,8 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { nacaOutline } from '../../src/services/labs/airfoil/naca';
-import { button, tap } from './support/buttons';
+import { button, field, tap } from './support/locators';
 
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const words = (page, text) => page.getByText(text).filter({ visible: true });
 const chart = (page, name) => page.getByRole('img', { name });
 

@@ -4,7 +4,7 @@ import { chromiumOptions } from '../../tools/chromium';
 import { installProbe } from '../../tools/probe';
 import { withoutView } from './support/cockpit';
 import { lampColor, readPicture } from './support/picture';
-import { button } from './support/buttons';
+import { button, tap } from './support/locators';
 
 const VIEW = viewGeometryFor({ width: 844, height: 390 });
 const CENTRE_PT = VIEW.widthPt / 2;
@@ -85,7 +85,7 @@ for (const backend of ['webgpu', 'webgl2']) {
     const before = await gpuWork();
     expect(Math.min(...before)).toBeGreaterThan(0);
 
-    for (const name of ['CAT II fog', 'Dusk', 'Day', 'Night']) await button(page, name).click();
+    await tap(page, 'CAT II fog', 'Dusk', 'Day', 'Night');
     await expect.poll(skyLevel, { timeout: 90_000 }).toBeLessThan(30);
     expect(await gpuWork()).toEqual(before);
     await browser.close();

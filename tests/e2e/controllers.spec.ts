@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { buyPro } from './support/pro';
-import { button } from './support/buttons';
+import { button } from './support/locators';
 
 const RIGHT_STICK_X = 2;
 const SELECT = 8;

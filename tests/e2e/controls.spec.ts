@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { centreOf, expectLit, pad, reading, withoutView } from './support/cockpit';
-import { button } from './support/buttons';
+import { button } from './support/locators';
 
 test.beforeEach(({ page }) => withoutView(page));
 

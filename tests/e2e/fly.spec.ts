@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { installProbe } from '../../tools/probe';
 import { centreOf, expectLit, framesPass, pad, reading, withoutView } from './support/cockpit';
-import { button } from './support/buttons';
+import { button, tap } from './support/locators';
 import { untilStored } from './support/stored';
 
 test('a newcomer is pointed to Demo, which sets the view moving', async ({ page }) => {
@@ -59,7 +59,7 @@ test.describe('on instruments alone', () => {
 
   test('the last of rapid taps wins, disturbs nothing and survives a restart', async ({ page }) => {
     await page.goto('/fly?nm=2&paused=true');
-    for (const name of ['Night', 'CAT II fog', 'Day', 'Dusk']) await button(page, name).click();
+    await tap(page, 'Night', 'CAT II fog', 'Day', 'Dusk');
     await expectLit(page, 'Dusk');
     await expectLit(page, 'Day', false);
     await expect(page.getByTestId('dme')).toHaveText('2.0 NM');
@@ -73,7 +73,7 @@ test.describe('on instruments alone', () => {
   }) => {
     await page.goto('/fly?nm=5&mode=autopilot');
     await expect(page.getByTestId('dme')).toHaveText(/^4/);
-    for (const name of ['Menu', 'Settings']) await button(page, name).click();
+    await tap(page, 'Menu', 'Settings');
     const altitude = await page.getByTestId('altitude').textContent();
     await page.getByRole('button', { name: 'Menu' }).click();
     await button(page, 'Fly').click();

@@ -1,7 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 import { buyPro } from './support/pro';
 import { untilStored } from './support/stored';
-import { button } from './support/buttons';
+import { button } from './support/locators';
 
 async function save(page: Page, key: string) {
   await button(page, 'Save').click();

@@ -3,7 +3,7 @@ import { viewGeometryFor } from '../../src/components/scene/viewGeometry';
 import { Flight } from '../../src/services/flight/flight';
 import { LIGHT_SYSTEMS } from '../../src/services/weather/conditions';
 import { centreOf, expectLit, framesPass, hud, reading, withoutView } from './support/cockpit';
-import { button } from './support/buttons';
+import { button, tap } from './support/locators';
 import { untilStored } from './support/stored';
 
 test.beforeEach(({ page }) => withoutView(page));
@@ -121,7 +121,7 @@ test('Settings: metric units reach the cockpit, and the HUD default holds at the
 
 test('the H key does nothing on another screen, and About has its notices', async ({ page }) => {
   await page.goto('/fly');
-  for (const name of ['Menu', 'Settings', 'About']) await button(page, name).click();
+  await tap(page, 'Menu', 'Settings', 'About');
   await expect(page.getByText('The real runway 24R at Montreal-Trudeau is CAT I')).toBeVisible();
   await expect(page.getByText('engineering estimates, not certified data')).toBeVisible();
   await expect(page.getByText(/^In use: /)).toBeVisible();

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { buyPro } from './support/pro';
-import { tap } from './support/buttons';
+import { tap } from './support/locators';
 
 const heading = (page, name) => page.getByRole('heading', { name, exact: true }).first();
 

@@ -1,10 +1,9 @@
 import { expect, test, type Page } from '@playwright/test';
 import { untilStored } from './support/stored';
-import { button } from './support/buttons';
+import { button, field } from './support/locators';
 
 test.use({ viewport: { width: 390, height: 844 } });
 
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const chart = (page: Page, name: string) => page.getByRole('img', { name, exact: true });
 
 async function openNew(page: Page, lab: string) {

@@ -1,11 +1,10 @@
 import { expect, test } from '@playwright/test';
-import { button, tap } from './support/buttons';
+import { button, field, tap } from './support/locators';
 import { untilStored } from './support/stored';
 
 test.use({ viewport: { width: 390, height: 844 } });
 
 const COPIES = 200;
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 /** Runs in the page: copies the one script and the one airfoil, as "Copy 0" and up. */
 async function copyRecords(copies) {

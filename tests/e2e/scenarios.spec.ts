@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { button } from './support/buttons';
+import { button } from './support/locators';
 
 test.use({ viewport: { width: 390, height: 844 } });
 

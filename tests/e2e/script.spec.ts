@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
-import { button } from './support/buttons';
+import { reading } from './support/cockpit';
+import { button } from './support/locators';
 import { untilStored } from './support/stored';
 
 // The smallest view draws fastest, and these flights run in real time.
@@ -7,7 +8,6 @@ test.use({ viewport: { width: 568, height: 320 } });
 
 const editor = (page) => page.getByRole('textbox', { name: 'Script source' });
 const messages = (page) => page.getByRole('log', { name: 'Script messages' });
-const dmeNm = async (page) => parseFloat(await page.getByTestId('dme').innerText());
 
 async function write(page, source) {
   await page.goto('/script');
@@ -16,7 +16,7 @@ async function write(page, source) {
 }
 
 async function expectFlying(page) {
-  await expect.poll(() => dmeNm(page), { timeout: 120_000 }).toBeLessThan(10);
+  await expect.poll(() => reading(page, 'dme'), { timeout: 120_000 }).toBeLessThan(10);
   await expect(button(page, 'Retry')).toBeHidden();
 }
 

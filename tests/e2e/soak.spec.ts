@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { chromiumOptions } from '../../tools/chromium';
 import { installProbe } from '../../tools/probe';
-import { tap } from './support/buttons';
+import { tap } from './support/locators';
 
 test.use({ launchOptions: chromiumOptions('webgpu'), viewport: { width: 640, height: 360 } });
 

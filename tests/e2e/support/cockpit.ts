@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { button } from './buttons';
+import { button } from './locators';
 
 export const pad = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
 export const hud = (page: Page) => page.getByRole('img', { name: 'Head-up display' });

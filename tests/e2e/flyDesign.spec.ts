@@ -1,7 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 import { buyPro } from './support/pro';
 import { untilStored } from './support/stored';
-import { button } from './support/locators';
+import { button, field } from './support/locators';
 
 async function save(page: Page, key: string) {
   await button(page, 'Save').click();
@@ -16,9 +16,9 @@ async function saveParts(page: Page) {
   await expect(page.getByText('Lift slope')).toBeVisible({ timeout: 120_000 });
   await save(page, 'wings/w');
   await page.goto('/labs/engine/weak');
-  await page.getByRole('textbox', { name: 'Name' }).fill('Feeble');
+  await field(page, 'Name').fill('Feeble');
   await button(page, 'Rocket').click();
-  await page.getByRole('textbox', { name: 'Vacuum thrust (lbf)' }).fill('20');
+  await field(page, 'Vacuum thrust (lbf)').fill('20');
   await save(page, 'engines/weak');
   await page.goto('/labs/engine/e');
   await save(page, 'engines/e');

@@ -1,12 +1,12 @@
 import { expect, test } from '@playwright/test';
 import { reading } from './support/cockpit';
-import { button } from './support/locators';
+import { button, field } from './support/locators';
 import { untilStored } from './support/stored';
 
 // The smallest view draws fastest, and these flights run in real time.
 test.use({ viewport: { width: 568, height: 320 } });
 
-const editor = (page) => page.getByRole('textbox', { name: 'Script source' });
+const editor = (page) => field(page, 'Script source');
 const messages = (page) => page.getByRole('log', { name: 'Script messages' });
 
 async function write(page, source) {
@@ -128,7 +128,7 @@ test('a script saves itself, and can be renamed and deleted', async ({ page }) =
   await write(page, 'print("kept")');
   await button(page, 'Back').click();
   await button(page, 'Rename New script').click();
-  await page.getByRole('textbox', { name: 'Name' }).fill(name);
+  await field(page, 'Name').fill(name);
   await button(page, 'Rename').click();
   await untilStored(page, '../a');
 
